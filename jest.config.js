@@ -1,0 +1,65 @@
+const aliases = {
+  '^@domain/(.*)$': '<rootDir>/supabase/functions/_shared/domain/$1',
+  '^@/(.*)$': '<rootDir>/$1',
+};
+const modulePathIgnorePatterns = ['<rootDir>/.local/', '<rootDir>/dist/'];
+
+const inNode = (displayName, options) => ({
+  displayName,
+  testEnvironment: 'node',
+  moduleNameMapper: aliases,
+  modulePathIgnorePatterns,
+  transform: {
+    '\\.(tsx?|mjs)$': [
+      'babel-jest',
+      {
+        configFile: false,
+        presets: [
+          ['@babel/preset-env', { targets: { node: 'current' } }],
+          '@babel/preset-typescript',
+        ],
+      },
+    ],
+  },
+  transformIgnorePatterns: [],
+  ...options,
+});
+
+const onPhone = (platform) => {
+  const { transform, transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testEnvironment: '<rootDir>/__tests__/support/native-environment.js',
+    testMatch: ['<rootDir>/__tests__/native/**/*.test.{ts,tsx}'],
+    setupFilesAfterEnv: ['<rootDir>/__tests__/support/native-setup.tsx'],
+    modulePathIgnorePatterns,
+    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: transformIgnorePatterns.map((it) => it.replace('(?!(', '(?!(hucre|')),
+    moduleNameMapper: {
+      ...aliases,
+      '^lucide-react-native/icons/(.*)$':
+        '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+    },
+  };
+};
+
+module.exports = {
+  globalSetup: '<rootDir>/__tests__/support/jest-start.js',
+  testTimeout: 120_000,
+  // Kept-alive connections to the backend take a few seconds to close.
+  openHandlesTimeout: 15_000,
+  projects: [
+    inNode('unit', {
+      testMatch: ['<rootDir>/**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/__tests__/'],
+      setupFiles: ['<rootDir>/__tests__/support/seed-properties.ts'],
+    }),
+    inNode('backend', {
+      testMatch: ['<rootDir>/__tests__/backend/**/*.test.ts'],
+      setupFiles: ['<rootDir>/__tests__/support/seed-properties.ts'],
+    }),
+    onPhone('ios'),
+    onPhone('android'),
+  ],
+};

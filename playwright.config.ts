@@ -1,0 +1,33 @@
+import { defineConfig } from '@playwright/test';
+
+import { PORTS } from './dev/ports';
+import { chromiumOptions } from './dev/web/chromium';
+
+export default defineConfig({
+  testDir: '__tests__/e2e',
+  globalSetup: './__tests__/support/browser-start.ts',
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    baseURL: `http://127.0.0.1:${PORTS.testWeb}`,
+    locale: 'en-GB',
+    // Far from Kyiv, so that a date read off the device's clock shows up as wrong.
+    timezoneId: 'America/New_York',
+    serviceWorkers: 'block',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: chromiumOptions(),
+  },
+  projects: [
+    {
+      name: 'phone',
+      use: { viewport: { width: 390, height: 844 }, hasTouch: true },
+      grepInvert: /@desktop/,
+    },
+    { name: 'desktop', use: { viewport: { width: 1440, height: 900 } }, grepInvert: /@phone/ },
+  ],
+});
