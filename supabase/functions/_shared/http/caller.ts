@@ -1,0 +1,38 @@
+import { createHash, timingSafeEqual } from 'node:crypto';
+
+import { publicClient } from '../database.ts';
+import { type Profile, profileSchema, type Role } from '../domain/profile.ts';
+import { Refusal } from '../domain/refusal.ts';
+
+const MIN_SECRET_LENGTH = 32;
+
+/** The gateway lets the publishable key through, so every function asks the database who calls. */
+export async function requireCaller<Allowed extends Role>(
+  request: Request,
+  ...roles: Allowed[]
+): Promise<Extract<Profile, { role: Allowed }>> {
+  const authorization = request.headers.get('Authorization');
+  if (!authorization) throw new Refusal(401, 'unauthorized');
+
+  const { data, error, status } = await publicClient
+    .rpc('my_profile')
+    .setHeader('Authorization', authorization);
+  if (status === 401) throw new Refusal(401, 'unauthorized');
+  if (error) throw new Error(`my_profile: ${error.message}`);
+
+  const profile = profileSchema.parse(data);
+  if (!roles.some((role) => role === profile.role)) throw new Refusal(403, 'forbidden');
+  return profile as Extract<Profile, { role: Allowed }>;
+}
+
+const digest = (text: string): Uint8Array => createHash('sha256').update(text).digest();
+
+/** For a system that calls with a shared secret. Closed while the secret is unset or weak. */
+export function requireSecret(request: Request, setting: string): void {
+  const secret = Deno.env.get(setting) ?? '';
+  if (secret.length < MIN_SECRET_LENGTH) throw new Refusal(503, 'secret_not_set', { setting });
+  const given = request.headers.get('Authorization') ?? '';
+  if (!timingSafeEqual(digest(given), digest(`Bearer ${secret}`))) {
+    throw new Refusal(401, 'unauthorized');
+  }
+}

@@ -1,0 +1,21 @@
+import { callDatabase } from '../_shared/database.ts';
+import { requireSecret } from '../_shared/http/caller.ts';
+import { serve } from '../_shared/http/serve.ts';
+
+/** All timed work. Each job is safe to run twice, or twice at once. */
+const JOBS: Record<string, () => Promise<unknown>> = {
+  oldWriteResults: () => callDatabase('forget_old_writes'),
+};
+
+serve(async (request) => {
+  requireSecret(request, 'TICK_SECRET');
+  const failed: string[] = [];
+  for (const [name, job] of Object.entries(JOBS)) {
+    await job().catch((error: unknown) => {
+      console.error(name, error);
+      failed.push(name);
+    });
+  }
+  if (failed.length > 0) throw new Error(`Jobs failed: ${failed.join(', ')}`);
+  return { ran: Object.keys(JOBS) };
+});
