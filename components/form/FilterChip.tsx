@@ -1,0 +1,92 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { type ReactNode, useState } from 'react';
+
+import { useCommonStrings } from '@/lib/i18n';
+import { foldText } from '@domain/text';
+
+import { Button, Chip, Divided, Sheet } from '../ui';
+import { CheckRow } from './Choice';
+import { SearchField } from './SearchField';
+
+const SEARCH_FROM = 12;
+const MAX_SHOWN = 100;
+
+export interface FilterOption<Value extends string> {
+  value: Value;
+  label: string;
+  /** Beside the label, such as how many match. */
+  note?: string;
+}
+
+interface FilterProps<Value extends string> {
+  label: string;
+  options: FilterOption<Value>[];
+  /** None ticked means all. */
+  values: Value[];
+  onChange: (values: Value[]) => void;
+}
+
+export function FilterSheet<Value extends string>({
+  label,
+  options,
+  values,
+  onChange,
+  onClose,
+}: FilterProps<Value> & { onClose: () => void }): ReactNode {
+  const t = useCommonStrings();
+  const [search, setSearch] = useState('');
+  const matching = options.filter((option) => foldText(option.label).includes(foldText(search)));
+  return (
+    <Sheet
+      title={label}
+      onClose={onClose}
+      footer={
+        <>
+          <Button label={t('done')} onPress={onClose} />
+          <Button
+            variant="quiet"
+            label={t('clear')}
+            disabled={values.length === 0}
+            onPress={() => onChange([])}
+          />
+        </>
+      }
+    >
+      {options.length >= SEARCH_FROM && (
+        <SearchField label={t('find')} value={search} onChangeText={setSearch} />
+      )}
+      <Divided>
+        {matching.slice(0, MAX_SHOWN).map(({ value, label: title, note }) => (
+          <CheckRow
+            key={value}
+            title={title}
+            value={note}
+            checked={values.includes(value)}
+            onChange={(ticked) =>
+              onChange(ticked ? [...values, value] : values.filter((it) => it !== value))
+            }
+          />
+        ))}
+      </Divided>
+    </Sheet>
+  );
+}
+
+export function FilterChip<Value extends string>(props: FilterProps<Value>): ReactNode {
+  const { label, options, values } = props;
+  const [open, setOpen] = useState(false);
+  const only = values.length === 1 ? options.find(({ value }) => value === values[0]) : undefined;
+  const full = values.length > 0 ? `${label}: ${only?.label ?? values.length}` : label;
+  return (
+    <>
+      <Chip
+        label={only?.label ?? full}
+        aria-label={full}
+        icon={ChevronDown}
+        selected={values.length > 0}
+        onPress={() => setOpen(true)}
+      />
+      {open && <FilterSheet {...props} onClose={() => setOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,29 @@
+import type { Href } from 'expo-router';
+
+import { useCommonStrings } from '@/lib/i18n';
+
+import type { Glyph } from '../ui';
+
+/** A place in the tab bar or the side rail. */
+export interface Destination {
+  href: Href;
+  label: string;
+  icon: Glyph;
+  current: boolean;
+  unread?: number;
+}
+
+interface LinkProps {
+  href: Href;
+  'aria-label': string;
+  'aria-current': 'page' | undefined;
+}
+
+export function useLinkProps(): (destination: Destination) => LinkProps {
+  const t = useCommonStrings();
+  return ({ href, label, current, unread }) => ({
+    href,
+    'aria-label': unread ? t('unread', { name: label, count: unread }) : label,
+    'aria-current': current ? 'page' : undefined,
+  });
+}

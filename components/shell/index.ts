@@ -1,0 +1,11 @@
+export { type Destination, useLinkProps } from './destination';
+export { Frame } from './Frame';
+export { NavyGround } from './NavyGround';
+export { NavyScreen, type NavyScreenProps } from './NavyScreen';
+export { OfflineBanner } from './OfflineBanner';
+export { Screen, usePullToRefresh } from './Screen';
+export { SectionStack } from './SectionStack';
+export { SideRail } from './SideRail';
+export { TabBar } from './TabBar';
+export { ToastHost } from './ToastHost';
+export { BarAction, TopBar } from './TopBar';

@@ -1,0 +1,139 @@
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useState } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useCommonStrings } from '@/lib/i18n';
+import { useLayout } from '@/lib/layout';
+import { colors, radius, shadows, sizes, space } from '@/lib/theme';
+
+import { Button } from './Button';
+import { IconButton } from './IconButton';
+import { Notice } from './Notice';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+
+export interface SheetProps {
+  title: string;
+  subtitle?: string;
+  onClose: () => void;
+  /** Pinned under the content, which scrolls. */
+  footer?: ReactNode;
+  /** It holds something typed, so closing asks first. */
+  dirty?: boolean;
+  /** The dialog's width on a wide screen. */
+  width?: number;
+  children?: ReactNode;
+}
+
+/** A bottom sheet on a phone and a dialog when wide. It is open for as long as it is rendered. */
+export function Sheet({
+  title,
+  subtitle,
+  onClose,
+  footer,
+  dirty,
+  width = sizes.dialog,
+  children,
+}: SheetProps): ReactNode {
+  const t = useCommonStrings();
+  const { wide, narrow } = useLayout();
+  const insets = useSafeAreaInsets();
+  const [asking, setAsking] = useState(false);
+  const dismiss = (): void => (dirty ? setAsking(true) : onClose());
+  const sides = { paddingHorizontal: narrow ? space.lg : space.xl };
+
+  const question = (
+    <>
+      <Notice tone="warning" text={t('discard.question')} />
+      <Button label={t('discard.no')} onPress={() => setAsking(false)} />
+      <Button label={t('discard.yes')} variant="quiet" onPress={onClose} />
+    </>
+  );
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={dismiss}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.stage, wide && styles.centred, { paddingTop: insets.top + space.xl }]}
+      >
+        {/* Not a Pressable, which would take the dialog's first focus. */}
+        <View
+          aria-hidden
+          style={styles.scrim}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={dismiss}
+        />
+        <View
+          style={[
+            styles.sheet,
+            wide
+              ? [styles.dialog, { maxWidth: width }]
+              : { paddingBottom: insets.bottom + space.lg },
+          ]}
+        >
+          <Row top style={[styles.header, sides]}>
+            <Column grow style={styles.titles}>
+              <Text variant="bar" color="navy" level={2}>
+                {title}
+              </Text>
+              {subtitle && (
+                <Text variant="caption" color="muted">
+                  {subtitle}
+                </Text>
+              )}
+            </Column>
+            <IconButton icon={X} label={t('close')} onPress={dismiss} style={styles.close} />
+          </Row>
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            style={styles.body}
+            contentContainerStyle={[styles.content, sides]}
+          >
+            {children}
+          </ScrollView>
+          {(asking || footer) && (
+            <Column gap="sm" style={[styles.footer, sides]}>
+              {asking ? question : footer}
+            </Column>
+          )}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  centred: { justifyContent: 'center' },
+  scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: sizes.form,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+    backgroundColor: colors.card,
+  },
+  dialog: {
+    marginBottom: space.xl,
+    paddingBottom: space.xl,
+    borderRadius: radius.card,
+    boxShadow: shadows.raised,
+  },
+  header: { paddingTop: space.md, paddingBottom: space.sm },
+  titles: { paddingTop: space.sm + 2, gap: 2 },
+  close: { marginRight: -space.md },
+  body: { flexGrow: 0, outlineOffset: -2 },
+  content: { gap: space.lg, paddingVertical: space.sm },
+  footer: { paddingTop: space.md },
+});

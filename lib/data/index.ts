@@ -1,0 +1,10 @@
+export { useOnline } from '../backend/connection';
+export { type Cached, cached } from './cache';
+export { serverNow, useNow, useSecondsLeft, useToday } from './clock';
+export type { FetchContext } from './entry';
+export { owner$ } from './owner';
+export { createPagedResource, type Page, type PagedLoadable, pageSchema, usePaged } from './paged';
+export { lastUpdated$, refresh, useQuickPulse } from './pulse';
+export { createResource, type Loadable, together, useResource } from './resource';
+export { useSlow } from './use-slow';
+export { type Task, type TaskState, useTask, useWrite } from './use-task';

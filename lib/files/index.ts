@@ -1,0 +1,5 @@
+export { canShare, isOnDevice, openFile, saveFile, shareFile, wipeDownloads } from './deliver';
+export { pickDocuments } from './pick-documents';
+export { readBytes } from './read';
+export { signedUrl, upload } from './storage';
+export type { PickedFile, StorageKey, StoredFile } from './types';

@@ -1,0 +1,3 @@
+export async function readBytes(uri: string): Promise<ArrayBuffer> {
+  return (await fetch(uri)).arrayBuffer();
+}

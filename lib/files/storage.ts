@@ -1,0 +1,48 @@
+import { z } from 'zod';
+
+import { Refusal } from '@domain/refusal';
+
+import type { StorageKey } from './types';
+import { refusalFromStatus, rpc, send } from '../backend/calls';
+import { supabase } from '../backend/client';
+
+const SIGNED_URL_SECONDS = 60;
+
+interface StorageFailure {
+  status?: number;
+  statusCode?: string;
+}
+
+// Storage answers 400 and puts the real status in the body.
+const statusOf = ({ status = 0, statusCode }: StorageFailure): number =>
+  Number(statusCode) || status;
+
+async function refusalFromStorage(failure: StorageFailure): Promise<Refusal> {
+  const status = statusOf(failure);
+  // A policy refuses a revoked session as it does a missing file. Only an RPC tells them apart.
+  if ([400, 403, 404].includes(status)) await rpc('pulse', {}, z.unknown());
+  return status === 404 ? new Refusal(404, 'not_found') : refusalFromStatus(status);
+}
+
+/** A short-lived address. Make a new one for each use. */
+export function signedUrl({ bucket, path }: StorageKey): Promise<string> {
+  return send(async () => {
+    const { data, error } = await supabase()
+      .storage.from(bucket)
+      .createSignedUrl(path, SIGNED_URL_SECONDS);
+    if (error) throw await refusalFromStorage(error);
+    return data.signedUrl;
+  });
+}
+
+/** Safe to retry under the same key: a file that is already there counts as uploaded. */
+export function upload(
+  { bucket, path }: StorageKey,
+  bytes: ArrayBuffer,
+  contentType: string,
+): Promise<void> {
+  return send(async () => {
+    const { error } = await supabase().storage.from(bucket).upload(path, bytes, { contentType });
+    if (error && statusOf(error) !== 409) throw await refusalFromStorage(error);
+  });
+}

@@ -1,0 +1,49 @@
+import 'intl-pluralrules';
+
+import { getLocales } from 'expo-localization';
+import { createInstance } from 'i18next';
+import { initReactI18next, useTranslation } from 'react-i18next';
+
+import { type Language, languageSchema } from '@domain/language';
+
+import { readStored, writeStored } from '../data/cache';
+import { settings } from '../settings';
+
+const STORAGE_KEY = 'liniya.language';
+
+const asLanguage = (code: unknown): Language | undefined => languageSchema.safeParse(code).data;
+
+const firstLanguage = [settings.defaultLanguage, ...getLocales().map((it) => it.languageCode)]
+  .map(asLanguage)
+  .find(Boolean);
+
+export const i18n = createInstance();
+void i18n.use(initReactI18next).init({
+  lng: firstLanguage ?? 'en',
+  fallbackLng: false,
+  resources: {},
+  initAsync: false,
+  // React escapes what it renders.
+  interpolation: { escapeValue: false },
+  saveMissing: true,
+  missingKeyHandler: (_, namespace, key) => console.error(`No translation for ${namespace}:${key}`),
+});
+
+export function currentLanguage(): Language {
+  return i18n.language as Language;
+}
+
+export function useLanguage(): Language {
+  useTranslation();
+  return currentLanguage();
+}
+
+export async function restoreLanguage(): Promise<void> {
+  const chosen = await readStored(STORAGE_KEY, languageSchema);
+  if (chosen) await i18n.changeLanguage(chosen);
+}
+
+export function chooseLanguage(language: Language): void {
+  void i18n.changeLanguage(language);
+  void writeStored(STORAGE_KEY, language);
+}

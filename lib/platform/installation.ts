@@ -1,0 +1,2 @@
+/** The stores install and update the phone app, so there is nothing to do here. */
+export const keepInstalled = (): void => undefined;
