@@ -1,0 +1,1 @@
+export { CoordinatorWorkspace as default } from '@/features/workspace';

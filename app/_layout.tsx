@@ -1,0 +1,1 @@
+export { Root as default, CrashScreen as ErrorBoundary } from '@/features/workspace';

@@ -1,0 +1,1 @@
+export { StaffWorkspace as default } from '@/features/workspace';

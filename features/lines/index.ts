@@ -1,0 +1,7 @@
+export { previewChange, refuseIfSkipped, requestChange, saveNotes } from './api';
+export { ChangeFacts } from './components/ChangeFacts';
+export { PriceSummary } from './components/PriceSummary';
+export { OperationBadge, STATUS_TONES, StatusBadge } from './components/StatusBadge';
+export { lineFullName, lineName } from './naming';
+export { useLines } from './store';
+export type { LineBook } from './sync';

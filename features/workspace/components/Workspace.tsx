@@ -1,0 +1,54 @@
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import type { ReactNode } from 'react';
+
+import { Frame, SideRail, TabBar } from '@/components/shell';
+import { useProfile } from '@/context/session';
+import { useAccounts } from '@/features/accounts';
+import { RequireRole } from '@/features/auth';
+import { useCatalogue } from '@/features/catalogue';
+import { useLines } from '@/features/lines';
+
+import { useStrings } from '../locales';
+import { useSections } from '../sections';
+
+function SectionTabs(): ReactNode {
+  const t = useStrings();
+  const sections = useSections();
+  const tabs = sections.filter((section) => section.tab);
+  const more = {
+    href: '/more',
+    label: t('more'),
+    icon: LayoutGrid,
+    current: !tabs.some((tab) => tab.current),
+  };
+  return <TabBar destinations={tabs.length < sections.length ? [...tabs, more] : tabs} />;
+}
+
+function SectionRail(): ReactNode {
+  const profile = useProfile();
+  const owner = profile.role === 'coordinator' ? profile.company.name : profile.fullName;
+  return <SideRail destinations={useSections()} owner={owner} />;
+}
+
+/** What goes on whichever screen is open, such as keeping the offline copy current. */
+function BackgroundWork(): ReactNode {
+  useLines();
+  useAccounts();
+  useCatalogue();
+  return null;
+}
+
+const frame = <Frame tabBar={<SectionTabs />} sideRail={<SectionRail />} />;
+
+export function CoordinatorWorkspace(): ReactNode {
+  return (
+    <RequireRole roles={['coordinator']}>
+      <BackgroundWork />
+      {frame}
+    </RequireRole>
+  );
+}
+
+export function StaffWorkspace(): ReactNode {
+  return <RequireRole roles={['manager', 'support']}>{frame}</RequireRole>;
+}

@@ -1,0 +1,32 @@
+import { usePathname } from 'expo-router';
+import Settings from 'lucide-react-native/icons/settings';
+
+import type { Destination } from '@/components/shell';
+import { useProfile } from '@/context/session';
+import type { Role } from '@domain/profile';
+
+import { useStrings } from './locales';
+
+export interface Section extends Destination {
+  /** Has a tab of its own on a phone. The rest are under More. */
+  tab?: boolean;
+}
+
+/** The sections that the signed-in person has, in the side rail's order. */
+export function useSections(): Section[] {
+  const t = useStrings();
+  const pathname = usePathname();
+
+  const settings = { label: t('sections.settings'), icon: Settings };
+  const staffSettings = { ...settings, href: '/staff/settings', tab: true };
+  const byRole: Record<Role, (Omit<Section, 'current'> & { href: string })[]> = {
+    coordinator: [{ ...settings, href: '/settings' }],
+    manager: [staffSettings],
+    support: [staffSettings],
+  };
+
+  return byRole[useProfile().role].map((section) => ({
+    ...section,
+    current: pathname === section.href || pathname.startsWith(`${section.href}/`),
+  }));
+}
