@@ -1,0 +1,28 @@
+import { screen } from '@testing-library/react-native';
+
+import { operator } from '@/dev/backend/operator';
+import { catchSignInMail } from '@/dev/backend/sign-in-mail';
+import { createCompany } from '@/dev/fixtures/company';
+import { unusedEmail } from '@/dev/fixtures/people';
+
+import { fill, launch, press } from '../support/native';
+
+test('an unknown e-mail is told how to register', async () => {
+  await launch('/');
+  await fill('Work e-mail', unusedEmail());
+  await press('Send code');
+  expect(await screen.findByText('Not a registered coordinator')).toBeOnTheScreen();
+});
+
+test('a coordinator signs in with the mailed code, and is put out when revoked', async () => {
+  const { email, name } = await createCompany();
+  await launch('/settings');
+  await fill('Work e-mail', email);
+  const { code } = await catchSignInMail(email, () => press('Send code'));
+  await fill('Code from the e-mail', code);
+  await press('Sign in');
+  expect(await screen.findByText(name)).toBeOnTheScreen();
+
+  await operator('revokeCoordinator', { email });
+  expect(await screen.findByText('Your session has ended. Sign in again.')).toBeOnTheScreen();
+});

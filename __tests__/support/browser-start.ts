@@ -1,0 +1,11 @@
+import { PORTS } from '@/dev/ports';
+import { buildSite, serveSite } from '@/dev/web/site';
+
+import { startServices } from './services';
+
+export default async function start() {
+  await startServices();
+  buildSite();
+  const server = await serveSite(PORTS.testWeb);
+  return () => void server.close();
+}

@@ -1,0 +1,91 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { test as base, expect } from '@playwright/test';
+
+import { catchSignInMail } from '@/dev/backend/sign-in-mail';
+import { storeSession } from '@/dev/web/signed-in';
+
+export { expect };
+
+export const PHONE = { width: 390, height: 844 };
+export const DESKTOP = { width: 1440, height: 900 };
+
+function collectFaults(context, faults) {
+  context.on('weberror', (error) => faults.push(error.error().stack));
+  context.on('console', (message) => {
+    // The browser logs every refused or cut-off request, which tests bring about on purpose.
+    const isNetworkLog = message.text().startsWith('Failed to load resource');
+    if (message.type() === 'error' && !isNetworkLog) faults.push(message.text());
+  });
+  context.on('request', (request) => {
+    const { protocol, hostname } = new URL(request.url());
+    if (protocol.startsWith('http') && hostname !== '127.0.0.1')
+      faults.push(`Asked for ${request.url()}`);
+  });
+}
+
+/** Any test fails on a console error, a missing translation or a request to an outside host. */
+export const test = base.extend({
+  faults: [
+    async ({ context }, provide) => {
+      const faults = [];
+      collectFaults(context, faults);
+      await provide(faults);
+      expect(faults).toEqual([]);
+    },
+    { auto: true },
+  ],
+
+  /** Opens a page in a browser of its own: a colleague's, a manager's, another device. */
+  otherBrowser: async ({ browser, faults }, provide) => {
+    const contexts = [];
+    await provide(async (viewport = DESKTOP) => {
+      const context = await browser.newContext({ viewport });
+      contexts.push(context);
+      collectFaults(context, faults);
+      return context.newPage();
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+  },
+});
+
+export async function openAs(page, email, path = '/') {
+  await storeSession(page, email);
+  await page.goto(path);
+}
+
+export async function askForCode(page, email) {
+  await page.getByLabel('Work e-mail').fill(email);
+  return catchSignInMail(email.trim().toLowerCase(), () => button(page, 'Send code').click());
+}
+
+export async function signInThroughScreens(page, email) {
+  const { code } = await askForCode(page, email);
+  await page.getByLabel('Code from the e-mail').fill(code);
+  await button(page, 'Sign in').click();
+}
+
+export const button = (scope, name) => scope.getByRole('button', { name, exact: true });
+
+/** Text in view. Screens under the open one stay in the page, hidden. */
+export const shown = (scope, text) => scope.getByText(text).filter({ visible: true });
+
+/** No axe finding and no sideways overflow. With SCREENSHOTS set, also saves a picture there. */
+export async function expectFinished(page, name) {
+  await page.waitForFunction(() =>
+    document
+      .getAnimations()
+      .every((it) => it.playState !== 'running' || it.effect.getTiming().iterations > 1),
+  );
+  if (process.env.SCREENSHOTS) {
+    await page.screenshot({
+      path: `${process.env.SCREENSHOTS}/${name}-${page.viewportSize().width}.png`,
+    });
+  }
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  expect(
+    violations.map(({ id, nodes }) => `${id}: ${nodes.map((node) => node.html).join('\n')}`),
+  ).toEqual([]);
+  expect(
+    await page.evaluate(() => document.body.scrollWidth - window.innerWidth),
+  ).toBeLessThanOrEqual(0);
+}

@@ -1,0 +1,26 @@
+import { configure } from '@testing-library/react-native';
+
+import { device } from './device';
+
+configure({ asyncUtilTimeout: 20_000 });
+
+Object.assign(globalThis, globalThis.nodeWeb, {
+  fetch: (...request) =>
+    device.online
+      ? globalThis.nodeWeb.fetch(...request)
+      : Promise.reject(new TypeError('Network request failed')),
+  // A phone has one, and the SDK will not start without. The app never opens it.
+  WebSocket: class {},
+});
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+jest.mock('expo-network', () => ({
+  addNetworkStateListener: (listener) => jest.requireActual('./device').device.onNetwork(listener),
+}));
+// LegendList draws nothing until it has been measured, which only a device does.
+jest.mock('@legendapp/list/react-native', () => ({
+  LegendList: jest.requireActual('react-native').FlatList,
+}));

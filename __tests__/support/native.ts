@@ -1,0 +1,41 @@
+import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+
+import { signOut } from '@/context/session';
+import { session$ } from '@/context/session/store';
+import { signIn } from '@/dev/backend/sessions';
+import { supabase } from '@/lib/backend/client';
+
+import { device } from './device';
+
+/** Starts the whole app at an address, signed in if an e-mail is given. */
+export async function launch(path, email = null) {
+  if (email) await supabase().auth.setSession((await signIn(email)).session);
+  session$.set({ status: 'opening', error: null });
+  const app = renderRouter('./app', { initialUrl: path });
+  // renderRouter turns fake timers on, and what was scheduled under them would never run.
+  act(() => jest.runOnlyPendingTimers());
+  jest.useRealTimers();
+  // The app polls on its own, so its updates cannot all be inside act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  return app;
+}
+
+/** Presses the last match, which is the one in an open sheet. */
+export async function press(name, role = 'button') {
+  fireEvent.press((await screen.findAllByRole(role, { name, disabled: false })).at(-1));
+}
+
+export async function fill(label, text) {
+  fireEvent.changeText((await screen.findAllByLabelText(label)).at(-1), text);
+}
+
+export const setOnline = (online) => act(async () => device.setOnline(online));
+
+afterEach(async () => {
+  cleanup();
+  device.setOnline(true);
+  await signOut();
+});
+
+afterAll(() => supabase().auth.stopAutoRefresh());

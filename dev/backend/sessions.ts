@@ -1,0 +1,33 @@
+import {
+  createClient,
+  type Session,
+  type SupabaseClient,
+  type WebSocketLikeConstructor,
+} from '@supabase/supabase-js';
+import WebSocket from 'ws';
+
+import { localProject } from './project';
+import { catchSignInMail } from './sign-in-mail';
+
+export function localClient(key = localProject().publishableKey): SupabaseClient {
+  return createClient(localProject().url, key, {
+    auth: { persistSession: false, autoRefreshToken: false },
+    // Never opened, but on Node 20 the client will not start without one.
+    realtime: { transport: WebSocket as unknown as WebSocketLikeConstructor },
+  }) as SupabaseClient;
+}
+
+/** Signs in the way the app does: asks for a code, and reads it from the mail. */
+export async function signIn(email: string): Promise<{ client: SupabaseClient; session: Session }> {
+  const client = localClient();
+  const { code } = await catchSignInMail(email, async () => {
+    const { error } = await client.auth.signInWithOtp({
+      email,
+      options: { shouldCreateUser: false },
+    });
+    if (error) throw error;
+  });
+  const { data, error } = await client.auth.verifyOtp({ email, token: code, type: 'email' });
+  if (!data.session) throw error ?? new Error(`No session for ${email}`);
+  return { client, session: data.session };
+}

@@ -1,0 +1,36 @@
+import { execSync, spawnSync } from 'node:child_process';
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+
+import { chromium, type LaunchOptions } from '@playwright/test';
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+function findChromium(): string | undefined {
+  const onPath = (process.env.PATH ?? '')
+    .split(delimiter)
+    .flatMap((directory) => NAMES.map((name) => join(directory, name)));
+  return process.env.CHROMIUM_PATH ?? [...onPath, chromium.executablePath()].find(existsSync);
+}
+
+function installChromium(): string | undefined {
+  console.log('Installing Chromium…');
+  const download = spawnSync('npx', ['playwright', 'install', '--no-shell', 'chromium'], {
+    stdio: 'inherit',
+    timeout: 180_000,
+  });
+  if (download.status !== 0) {
+    const apt = process.getuid?.() === 0 ? 'apt-get' : 'sudo apt-get';
+    execSync(`${apt} update && ${apt} install -y chromium`, { stdio: 'inherit' });
+  }
+  return findChromium();
+}
+
+export function chromiumOptions(): LaunchOptions {
+  return {
+    executablePath: findChromium() ?? installChromium(),
+    // Users' browsers block pop-ups, so the tests' must too.
+    ignoreDefaultArgs: ['--disable-popup-blocking'],
+    args: ['--disable-gpu', '--disable-quic'],
+  };
+}
