@@ -1,0 +1,46 @@
+import { defineStrings } from '@/lib/i18n';
+
+export const useStrings = defineStrings('attachments', {
+  en: {
+    attach: 'Attach',
+    sources: { camera: 'Take a photo', photos: 'Choose from photos', files: 'Choose a file' },
+    fileInstead: 'Choose a file instead',
+    openSettings: 'Open device settings',
+    photoName: 'Photo {{date}}',
+    open: 'Open {{name}}',
+    remove: 'Remove {{name}}',
+    single: { add: 'Attach a file', limits: '{{kinds}} · up to {{size}}\u00A0MB' },
+    several: { add: 'Attach files', limits: '{{kinds}} · up to {{max}}, {{size}}\u00A0MB each' },
+    errors: {
+      attachment_empty: '“{{name}}” is empty.',
+      attachment_too_large: '“{{name}}” is larger than {{max}}\u00A0MB.',
+      attachment_wrong_type: '“{{name}}” is not a supported file. Use {{kinds}}.',
+      attachment_no_room: '“{{name}}” was left out: no more files fit.',
+      attachment_unreadable: '“{{name}}” could not be read. Attach it again.',
+      camera_denied: 'Liniya has no access to the camera. You can attach a file without it.',
+      camera_unavailable: 'The camera could not be opened. You can attach a file without it.',
+      photos_denied: 'Liniya has no access to your photos. You can attach a file without it.',
+    },
+  },
+  uk: {
+    attach: 'Долучити',
+    sources: { camera: 'Зробити фото', photos: 'Вибрати з галереї', files: 'Вибрати файл' },
+    fileInstead: 'Натомість вибрати файл',
+    openSettings: 'Відкрити налаштування',
+    photoName: 'Фото {{date}}',
+    open: 'Відкрити {{name}}',
+    remove: 'Прибрати {{name}}',
+    single: { add: 'Долучити файл', limits: '{{kinds}} · до {{size}}\u00A0МБ' },
+    several: { add: 'Долучити файли', limits: '{{kinds}} · до {{max}} шт. по {{size}}\u00A0МБ' },
+    errors: {
+      attachment_empty: 'Файл «{{name}}» порожній.',
+      attachment_too_large: 'Файл «{{name}}» більший за {{max}}\u00A0МБ.',
+      attachment_wrong_type: 'Формат файлу «{{name}}» не підтримується. Підходять: {{kinds}}.',
+      attachment_no_room: 'Файл «{{name}}» не додано: більше файлів долучити не можна.',
+      attachment_unreadable: 'Не вдалося прочитати «{{name}}». Долучіть файл ще раз.',
+      camera_denied: 'Liniya не має доступу до камери. Файл можна долучити й без нього.',
+      camera_unavailable: 'Не вдалося відкрити камеру. Файл можна долучити й без неї.',
+      photos_denied: 'Liniya не має доступу до ваших фото. Файл можна долучити й без нього.',
+    },
+  },
+});
