@@ -2,6 +2,8 @@ export { previewChange, refuseIfSkipped, requestChange, saveNotes } from './api'
 export { ChangeFacts } from './components/ChangeFacts';
 export { PriceSummary } from './components/PriceSummary';
 export { OperationBadge, STATUS_TONES, StatusBadge } from './components/StatusBadge';
+export { isOverLimit, isUnused } from './flags';
 export { lineFullName, lineName } from './naming';
+export { listedNumbers, prepareSearch, searchLines, unknownNumbers } from './search';
 export { useLines } from './store';
 export type { LineBook } from './sync';
