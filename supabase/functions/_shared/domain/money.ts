@@ -59,3 +59,12 @@ export function parseMoney(text: string): ParsedMoney {
   if (size > MAX_KOPECKS) return { error: 'invalid_amount' };
   return { amount: sign === '-' && size > 0 ? -size : size };
 }
+
+/** A form's field for an amount: kopecks, or null when it is left empty. */
+export const typedMoneySchema = z.string().transform((text, context): Kopecks | null => {
+  if (text.trim() === '') return null;
+  const parsed = parseMoney(text);
+  if ('amount' in parsed) return parsed.amount;
+  context.addIssue({ code: 'custom', message: parsed.error });
+  return z.NEVER;
+});
