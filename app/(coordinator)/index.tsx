@@ -1,1 +1,1 @@
-export { MoreScreen as default } from '@/features/workspace';
+export { HomeScreen as default } from '@/features/home';

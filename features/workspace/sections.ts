@@ -1,5 +1,8 @@
 import { usePathname } from 'expo-router';
+import House from 'lucide-react-native/icons/house';
+import ListTodo from 'lucide-react-native/icons/list-todo';
 import Settings from 'lucide-react-native/icons/settings';
+import Wallet from 'lucide-react-native/icons/wallet';
 
 import type { Destination } from '@/components/shell';
 import { useProfile } from '@/context/session';
@@ -20,8 +23,15 @@ export function useSections(): Section[] {
   const settings = { label: t('sections.settings'), icon: Settings };
   const staffSettings = { ...settings, href: '/staff/settings', tab: true };
   const byRole: Record<Role, (Omit<Section, 'current'> & { href: string })[]> = {
-    coordinator: [{ ...settings, href: '/settings' }],
-    manager: [staffSettings],
+    coordinator: [
+      { label: t('sections.home'), icon: House, href: '/', tab: true },
+      { label: t('sections.accounts'), icon: Wallet, href: '/accounts' },
+      { ...settings, href: '/settings' },
+    ],
+    manager: [
+      { label: t('sections.queue'), icon: ListTodo, href: '/staff/queue', tab: true },
+      staffSettings,
+    ],
     support: [staffSettings],
   };
 

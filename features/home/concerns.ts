@@ -1,0 +1,42 @@
+import sumBy from 'lodash/sumBy';
+
+import { isOverLimit, isUnused } from '@/features/lines';
+import type { Catalogue } from '@domain/catalogue';
+import type { Line } from '@domain/line';
+import type { Kopecks } from '@domain/money';
+
+import type { UnfinishedChanges } from './api';
+
+const LONG_PENDING_MS = 60 * 60 * 1000;
+
+interface Tally {
+  count: number;
+  amount: Kopecks;
+}
+
+const tally = (lines: Line[], amountOf: (line: Line) => Kopecks): Tally => ({
+  count: lines.length,
+  amount: sumBy(lines, amountOf),
+});
+
+/** The amount is what they have spent past their limits. */
+export function tallyOverLimit(lines: Line[]): Tally {
+  return tally(lines.filter(isOverLimit), (line) => line.monthSpend - (line.monthlyLimit ?? 0));
+}
+
+/** The amount is a month of their tariffs and services. */
+export function tallyUnused(lines: Line[], { tariffs, services }: Catalogue, now: number): Tally {
+  const monthly = services.filter((service) => service.feePeriod === 'month');
+  return tally(
+    lines.filter((line) => isUnused(line, now)),
+    ({ tariffId, serviceIds }) =>
+      (tariffs.find(({ id }) => id === tariffId)?.monthlyFee ?? 0) +
+      sumBy(monthly, ({ id, fee }) => (serviceIds.includes(id) ? fee : 0)),
+  );
+}
+
+export function countLongPending({ pending }: UnfinishedChanges, now: number): number {
+  return sumBy(pending, ({ since, count }) =>
+    now - Date.parse(since) > LONG_PENDING_MS ? count : 0,
+  );
+}
