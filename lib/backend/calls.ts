@@ -10,6 +10,7 @@ import { owner$ } from '../data/owner';
 const READ_TIMEOUT_MS = 20_000;
 const FUNCTION_TIMEOUT_MS = 60_000;
 const UNREACHABLE_STATUSES = [0, 502, 503, 504];
+const MALFORMED_ID = '22P02';
 
 /** The refusal for a failure that came with no code of ours. */
 export function refusalFromStatus(status: number): Refusal {
@@ -73,6 +74,8 @@ export async function rpc<Output>(
     const timer = setTimeout(() => timeout.abort(), READ_TIMEOUT_MS);
     const { data, error, status } = await supabase().rpc(name, args).abortSignal(timeout.signal);
     clearTimeout(timer);
+    // Ids come from addresses, which people cut short.
+    if (error?.code === MALFORMED_ID) throw new Refusal(404, 'not_found');
     if (error) throw refusalFromDatabase(error) ?? refusalFromStatus(status);
     return data;
   });
