@@ -24,7 +24,7 @@ export function requestChange(request: ChangeRequest, key: string): Promise<Chan
 }
 
 /** For a change to one line: its being skipped is a refusal. */
-export function refuseIfSkipped(outcome: ChangeOutcome): ChangeOutcome {
+export function refuseIfSkipped<Outcome extends ChangePreview>(outcome: Outcome): Outcome {
   const [reason] = Object.keys(outcome.skipped);
   if (reason) throw new Refusal(409, reason);
   return outcome;

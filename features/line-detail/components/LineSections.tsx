@@ -1,0 +1,79 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactNode } from 'react';
+
+import { Loaded } from '@/components/status';
+import { EmptyState, Skeleton, SkeletonRows } from '@/components/ui';
+import { type EditorKind, LineEditor } from '@/features/line-editors';
+import { isOverLimit } from '@/features/lines';
+import type { Loadable } from '@/lib/data';
+
+import { useStrings } from '../locales';
+import type { OpenLine } from '../store';
+import { useAnnounceDone } from '../use-announce-done';
+import { Allowances } from './Allowances';
+import { DetailsSection } from './DetailsSection';
+import { HistorySheet } from './HistorySheet';
+import { LineNotices } from './LineNotices';
+import { ManageSection } from './ManageSection';
+import { MonthSpend } from './MonthSpend';
+import { OverLimit } from './OverLimit';
+import { RecentMonths } from './RecentMonths';
+
+export type OpenSheet = EditorKind | 'history' | null;
+
+interface SheetState {
+  sheet: OpenSheet;
+  onSheet: (sheet: OpenSheet) => void;
+}
+
+function Sections({ sheet, onSheet, ...open }: OpenLine & SheetState): ReactNode {
+  const { line, book, catalogue, detail } = open;
+  const close = (): void => onSheet(null);
+  useAnnounceDone(detail.data?.operations);
+  return (
+    <>
+      <LineNotices {...open} />
+      <MonthSpend {...open} />
+      {isOverLimit(line) && <OverLimit {...open} />}
+      <ManageSection {...open} onEdit={onSheet} />
+      <Allowances {...open} />
+      <RecentMonths {...open} />
+      <DetailsSection {...open} onEdit={onSheet} />
+
+      {sheet === 'history' && <HistorySheet line={line} onClose={close} />}
+      {sheet && sheet !== 'history' && (
+        <LineEditor
+          kind={sheet}
+          line={line}
+          lineIds={[line.id]}
+          book={book}
+          catalogue={catalogue}
+          onSent={close}
+          onClose={close}
+        />
+      )}
+    </>
+  );
+}
+
+/** The body of Number detail, which the phone's screen and the side panel share. */
+export function LineSections({
+  from,
+  ...sheetState
+}: SheetState & { from: Loadable<OpenLine> }): ReactNode {
+  const t = useStrings();
+  if (!from.data && from.error?.code === 'not_found') {
+    return <EmptyState icon={SearchX} title={t('notFound')} hint={t('notFoundHint')} />;
+  }
+  const skeleton = (
+    <>
+      <Skeleton height={140} />
+      <SkeletonRows />
+    </>
+  );
+  return (
+    <Loaded from={from} skeleton={skeleton}>
+      {(open) => <Sections {...open} {...sheetState} />}
+    </Loaded>
+  );
+}

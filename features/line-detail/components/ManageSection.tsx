@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+
+import { Notice, Section } from '@/components/ui';
+import { EDITOR_ICONS, type EditorKind, useEditorName } from '@/features/line-editors';
+
+import { useStrings } from '../locales';
+import type { OpenLine } from '../store';
+import { useSettings } from '../use-settings';
+import { useWhyLocked } from '../use-why-locked';
+import { ActionRow } from './ActionRow';
+import { RowGroup } from './Surfaces';
+
+interface ManageSectionProps extends OpenLine {
+  onEdit: (kind: EditorKind) => void;
+}
+
+/** Everything that the operator can be asked to change on an active line. */
+export function ManageSection({ line, catalogue, onEdit }: ManageSectionProps): ReactNode {
+  const t = useStrings();
+  const editorName = useEditorName();
+  const whyLocked = useWhyLocked(line);
+  const settings = useSettings(line, catalogue);
+  return (
+    <Section title={t('manage')}>
+      {whyLocked && <Notice text={whyLocked} />}
+      <RowGroup>
+        {settings.map(({ type, current }) => (
+          <ActionRow
+            key={type}
+            line={line}
+            type={type}
+            icon={EDITOR_ICONS[type]}
+            title={editorName(type)}
+            current={current}
+            onPress={() => onEdit(type)}
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,49 @@
+import { type ReactNode, useState } from 'react';
+
+import { Loaded } from '@/components/status';
+import { Card, Column, Money, MonthChart, Row, Section, Skeleton, Text } from '@/components/ui';
+import { useFormat } from '@/lib/i18n';
+import { useLayout } from '@/lib/layout';
+import type { Day } from '@domain/kyiv-time';
+
+import type { LineDetail } from '../api';
+import { useStrings } from '../locales';
+import type { OpenLine } from '../store';
+
+function Chart({ months }: Pick<LineDetail, 'months'>): ReactNode {
+  const t = useStrings();
+  const format = useFormat();
+  const [chosen, setChosen] = useState<Day>();
+  const shown = months.find(({ month }) => month === chosen) ?? months.at(-1);
+  if (!shown || months.every(({ amount }) => amount === 0)) {
+    return <Text color="muted">{t('months.none')}</Text>;
+  }
+  return (
+    <>
+      <Row spread wrap>
+        <Text color="muted">{format.date(shown.month, 'monthYear')}</Text>
+        <Money amount={shown.amount} />
+      </Row>
+      <MonthChart
+        label={t('months.title')}
+        months={months}
+        selected={shown.month}
+        onSelect={setChosen}
+      />
+    </>
+  );
+}
+
+export function RecentMonths({ detail }: OpenLine): ReactNode {
+  const t = useStrings();
+  const Ground = useLayout().wide ? Column : Card;
+  return (
+    <Section title={t('months.title')}>
+      <Ground gap="md">
+        <Loaded from={detail} skeleton={<Skeleton height={116} />}>
+          {({ months }) => <Chart months={months} />}
+        </Loaded>
+      </Ground>
+    </Section>
+  );
+}

@@ -1,0 +1,2 @@
+export { LineDetailPanel } from './screens/LineDetailPanel';
+export { LineDetailScreen } from './screens/LineDetailScreen';
