@@ -1,5 +1,6 @@
 import uniqBy from 'lodash/uniqBy';
 
+import { weakMemo } from '@/lib/weak-memo';
 import type { Line } from '@domain/line';
 import { foldText } from '@domain/text';
 
@@ -32,17 +33,7 @@ function nameKey(text: string): string {
   return foldText(plain(text)).replaceAll("'", '').replaceAll('і', 'i');
 }
 
-// A line is replaced, never changed, so its key is worked out once.
-const labelKeys = new WeakMap<Searchable, string>();
-
-function labelKey(line: Searchable): string {
-  let key = labelKeys.get(line);
-  if (key === undefined) {
-    key = nameKey(line.label ?? '');
-    labelKeys.set(line, key);
-  }
-  return key;
-}
+const labelKey = weakMemo((line: Searchable) => nameKey(line.label ?? ''));
 
 /** Does ahead of time the work that the first search would have to do. */
 export function prepareSearch(lines: readonly Searchable[]): void {

@@ -2,6 +2,7 @@ import { usePathname } from 'expo-router';
 import House from 'lucide-react-native/icons/house';
 import ListTodo from 'lucide-react-native/icons/list-todo';
 import Settings from 'lucide-react-native/icons/settings';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import Wallet from 'lucide-react-native/icons/wallet';
 
 import type { Destination } from '@/components/shell';
@@ -25,6 +26,7 @@ export function useSections(): Section[] {
   const byRole: Record<Role, (Omit<Section, 'current'> & { href: string })[]> = {
     coordinator: [
       { label: t('sections.home'), icon: House, href: '/', tab: true },
+      { label: t('sections.numbers'), icon: Smartphone, href: '/numbers', tab: true },
       { label: t('sections.accounts'), icon: Wallet, href: '/accounts' },
       { ...settings, href: '/settings' },
     ],

@@ -1,1 +1,1 @@
-export { SectionStack as default } from '@/components/shell';
+export { NumbersLayout as default } from '@/features/numbers';

@@ -1,0 +1,1 @@
+export { LineRoute as default } from '@/features/numbers';

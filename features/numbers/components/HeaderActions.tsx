@@ -1,0 +1,33 @@
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+
+import { BarAction } from '@/components/shell';
+import { useLayout } from '@/lib/layout';
+
+import { useStrings } from '../locales';
+
+interface HeaderActionsProps {
+  /** The lines in view, in order. */
+  lineIds: string[];
+  /** A phone's selection mode. A table needs none. */
+  selecting: boolean;
+  onSelecting: (selecting: boolean) => void;
+}
+
+export function HeaderActions({ lineIds, selecting, onSelecting }: HeaderActionsProps): ReactNode {
+  const t = useStrings();
+  const { wide } = useLayout();
+  return (
+    <>
+      {!wide && (
+        <BarAction
+          icon={selecting ? X : ListChecks}
+          label={t(selecting ? 'select.stop' : 'select.start')}
+          disabled={!selecting && lineIds.length === 0}
+          onPress={() => onSelecting(!selecting)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,92 @@
+import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
+import { type ReactNode, useMemo, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { usePullToRefresh } from '@/components/shell';
+import { Chip, ChipStrip, Column, Row, Text } from '@/components/ui';
+import { useCommonStrings } from '@/lib/i18n';
+import { useLayout } from '@/lib/layout';
+
+import { useStrings } from '../locales';
+import { lineKey, type Results, useTopOnNewView } from '../results';
+import { useSelection } from '../selection';
+import { EVERY_LINE, isNarrowed } from '../view';
+import { FilterChips } from './FilterChips';
+import { ITEM_HEIGHT, LineItem } from './LineItem';
+import { NoMatch } from './NoMatch';
+import { SearchBox } from './SearchBox';
+import { SelectAll } from './SelectAll';
+import { SortButton } from './SortButton';
+
+/** The lines on a phone, under their search and filters. */
+export function LineList({ selecting, ...results }: Results & { selecting: boolean }): ReactNode {
+  const { contract, names, view, changeView, matches, notices } = results;
+  const t = useStrings();
+  const common = useCommonStrings();
+  const { gutter } = useLayout();
+  const pull = usePullToRefresh();
+  const selection = useSelection();
+  const list = useRef<LegendListRef>(null);
+  useTopOnNewView(list, view);
+  const rowInputs = useMemo(
+    () => [names, selecting, selection, gutter],
+    [names, selecting, selection, gutter],
+  );
+
+  const { all, complete } = contract.book;
+  const narrowed = isNarrowed(view);
+  return (
+    <Column grow gap="xs">
+      <Row>
+        <SearchBox value={view.q} onChange={(q) => changeView({ q })} />
+        <SortButton sort={view.sort} onChange={(sort) => changeView({ sort })} />
+      </Row>
+      <ChipStrip>
+        <Chip
+          label={complete ? t('all', { total: all.length }) : common('all')}
+          selected={!narrowed}
+          onPress={() => changeView(EVERY_LINE)}
+        />
+        <FilterChips contract={contract} view={view} onChange={changeView} />
+      </ChipStrip>
+      {selecting && <SelectAll lines={matches} complete={complete} />}
+      <Column grow style={{ marginHorizontal: -gutter }}>
+        <LegendList
+          ref={list}
+          {...pull}
+          recycleItems
+          data={matches}
+          extraData={rowInputs}
+          keyExtractor={lineKey}
+          estimatedItemSize={ITEM_HEIGHT}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          style={styles.list}
+          ListHeaderComponent={
+            <Column gap="sm" style={{ paddingHorizontal: gutter }}>
+              {notices}
+              {narrowed && complete && matches.length > 0 && (
+                <Text role="status" variant="label" color="navy">
+                  {t('matching', { matches: matches.length, total: all.length })}
+                </Text>
+              )}
+            </Column>
+          }
+          ListEmptyComponent={<NoMatch {...results} />}
+          renderItem={({ item }) => (
+            <LineItem
+              line={item}
+              tariff={names.tariff(item.tariffId)}
+              selected={selecting ? selection.has(item.id) : undefined}
+              gutter={gutter}
+            />
+          )}
+        />
+      </Column>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+});

@@ -1,0 +1,2 @@
+export { NumbersLayout } from './screens/NumbersLayout';
+export { LineRoute, NumbersRoute } from './screens/routes';

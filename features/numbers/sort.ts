@@ -1,0 +1,80 @@
+import deburr from 'lodash/deburr';
+import memoize from 'lodash/memoize';
+
+import { weakMemo } from '@/lib/weak-memo';
+import { type Line, lineStatusSchema } from '@domain/line';
+import { foldText } from '@domain/text';
+
+import type { Sort, SortKey } from './view';
+
+/** What a line's tariff and account are called on screen. */
+export interface Names {
+  tariff: (id: string) => string;
+  account: (id: string) => string;
+}
+
+type Rank = string | number | null;
+
+// Unicode keeps these four apart from the rest of the alphabet. Each goes after the letter before it.
+const UKRAINIAN_LETTERS: Record<string, string> = {
+  ґ: 'г\uFFFD',
+  є: 'е\uFFFD',
+  і: 'и\uFFFC',
+  ї: 'и\uFFFD',
+};
+
+/**
+ * Text that `<` puts in alphabetical order, with "Driver 2" before "Driver 10". Intl.Collator would
+ * be called 100,000 times a sort, and on a phone each call leaves JavaScript.
+ */
+function alphabetical(text: string | null): Rank {
+  if (!text) return null;
+  return deburr(foldText(text))
+    .replaceAll("'", '')
+    .replace(/[ґєії]/g, (letter) => UKRAINIAN_LETTERS[letter] ?? letter)
+    .replace(/\d+/g, (digits) => digits.padStart(12, '0'));
+}
+
+const labelRank = weakMemo((line: Line) => alphabetical(line.label));
+
+/** For the few names that thousands of lines share. */
+function sharedRank(nameOf: (line: Line) => string | null): (line: Line) => Rank {
+  const rank = memoize(alphabetical);
+  return (line) => rank(nameOf(line));
+}
+
+const RANKS: Record<SortKey, (names: Names) => (line: Line) => Rank> = {
+  number: () => (line) => Number(line.msisdn),
+  label: () => labelRank,
+  costCentre: () => sharedRank((line) => line.costCentre),
+  tariff: (names) => sharedRank((line) => names.tariff(line.tariffId)),
+  account: (names) => sharedRank((line) => names.account(line.accountId)),
+  lastUsed: () => (line) => line.lastUsedAt,
+  status: () => (line) => lineStatusSchema.options.indexOf(line.status),
+  spend: () => (line) => line.monthSpend,
+};
+
+function ordered(lines: Line[], rankOf: (line: Line) => Rank, descending: boolean): Line[] {
+  const ranked: { line: Line; rank: string | number }[] = [];
+  const blank: Line[] = [];
+  for (const line of lines) {
+    const rank = rankOf(line);
+    if (rank === null) blank.push(line);
+    else ranked.push({ line, rank });
+  }
+  const direction = descending ? -1 : 1;
+  ranked.sort((a, b) => (a.rank === b.rank ? 0 : a.rank < b.rank ? -direction : direction));
+  return ranked.map(({ line }) => line).concat(blank);
+}
+
+const byNumber = weakMemo((lines: Line[]) => ordered(lines, (line) => Number(line.msisdn), false));
+
+/** Lines with no value come last either way, and equal ones stay in the order of their numbers. */
+export function sortLines(lines: Line[], { key, descending }: Sort, names: Names): Line[] {
+  return ordered(byNumber(lines), RANKS[key](names), descending);
+}
+
+/** Does ahead of time the work that the first sort by label would have to do. */
+export function prepareSort(lines: Line[]): void {
+  lines.forEach(labelRank);
+}

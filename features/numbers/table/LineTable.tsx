@@ -1,0 +1,162 @@
+import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { StyleSheet, type TextInput, useWindowDimensions, View } from 'react-native';
+
+import { Chip, ChipStrip, Column, Row } from '@/components/ui';
+import { useLanguage } from '@/lib/i18n';
+import { useLayout } from '@/lib/layout';
+import { colors, radius, shadows, sizes, space } from '@/lib/theme';
+import type { Line } from '@domain/line';
+
+import { FilterChips } from '../components/FilterChips';
+import { NoMatch } from '../components/NoMatch';
+import { SearchBox } from '../components/SearchBox';
+import { useStrings } from '../locales';
+import { lineKey, type Results, useTopOnNewView } from '../results';
+import { setSelected, useSelection } from '../selection';
+import { EVERY_LINE, FILTERS } from '../view';
+import { layOutTable, type TableLayout } from './columns';
+import { focusById } from './page-keys';
+import { TableHead } from './TableHead';
+import { rowId, TableRow } from './TableRow';
+import { TABLE_ID, useCursor } from './use-cursor';
+import { useTableKeys } from './use-table-keys';
+
+const HEAD_ID = `${TABLE_ID}-head`;
+
+/** How the table stands to the detail beside it and to other screens. */
+export interface TablePlace {
+  /** False while another screen is in front. */
+  active: boolean;
+  openId: string | undefined;
+  onOpen: (line: Line) => void;
+  onClose: () => void;
+}
+
+// Worked out and not measured, so that the columns change in the same frame as the detail opens.
+function useTableLayout(besideDetail: boolean): TableLayout {
+  const { width, fontScale } = useWindowDimensions();
+  const { gutter } = useLayout();
+  const language = useLanguage();
+  const room = width - sizes.rail - 2 * gutter - (besideDetail ? sizes.sidePanel : 0);
+  return useMemo(() => layOutTable(room, fontScale, language), [room, fontScale, language]);
+}
+
+/** The lines on a wide screen, under their search and filters. */
+export function LineTable({
+  active,
+  openId,
+  onOpen,
+  onClose,
+  ...results
+}: Results & TablePlace): ReactNode {
+  const { contract, names, view, changeView, matches, notices } = results;
+  const t = useStrings();
+  const isOpen = openId !== undefined;
+  const layout = useTableLayout(isOpen);
+  const selection = useSelection();
+  const search = useRef<TextInput>(null);
+  const list = useRef<LegendListRef>(null);
+  const cursor = useCursor({ lines: matches, view, list });
+  const [focused, setFocused] = useState(false);
+
+  useTopOnNewView(list, view);
+  // The focus would go with the detail when it closes.
+  useEffect(() => (isOpen ? () => focusById(TABLE_ID) : undefined), [isOpen]);
+  useTableKeys({
+    active,
+    cursor,
+    onSearch: () => search.current?.focus(),
+    onSelectAll: () => setSelected(contract.book.complete ? matches : [], true),
+    onOpen,
+    onClose: isOpen ? onClose : undefined,
+  });
+
+  const { pointAt, select } = cursor;
+  const open = useCallback(
+    (line: Line) => {
+      pointAt(line);
+      onOpen(line);
+    },
+    [pointAt, onOpen],
+  );
+  const ringedId = focused && cursor.byKeyboard ? cursor.line?.id : undefined;
+  const renderRow = useCallback(
+    ({ item, index }: { item: Line; index: number }) => (
+      <TableRow
+        line={item}
+        index={index}
+        layout={layout}
+        names={names}
+        selected={selection.has(item.id)}
+        open={item.id === openId}
+        ringed={item.id === ringedId}
+        onOpen={open}
+        onSelect={select}
+      />
+    ),
+    [layout, names, selection, openId, ringedId, open, select],
+  );
+  const rowHeight = useCallback(() => layout.rowHeight, [layout.rowHeight]);
+
+  return (
+    <Column grow gap="md">
+      <Row wrap style={styles.tools}>
+        <SearchBox
+          ref={search}
+          value={view.q}
+          onChange={(q) => changeView({ q })}
+          onLeave={() => focusById(TABLE_ID)}
+        />
+        <ChipStrip>
+          <FilterChips contract={contract} view={view} onChange={changeView} />
+          {FILTERS.some((name) => view[name].length > 0) && (
+            <Chip label={t('reset')} icon={X} onPress={() => changeView(EVERY_LINE)} />
+          )}
+        </ChipStrip>
+      </Row>
+      {notices}
+      <View style={styles.card}>
+        <TableHead id={HEAD_ID} columns={layout.columns} {...results} />
+        {matches.length === 0 && <NoMatch {...results} />}
+        <LegendList
+          ref={list}
+          id={TABLE_ID}
+          role="grid"
+          aria-label={t('title')}
+          aria-multiselectable
+          aria-owns={HEAD_ID}
+          aria-rowcount={matches.length + 1}
+          aria-activedescendant={ringedId && rowId(ringedId)}
+          tabIndex={0}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
+          recycleItems
+          showImmediately
+          data={matches}
+          extraData={renderRow}
+          renderItem={renderRow}
+          keyExtractor={lineKey}
+          estimatedItemSize={layout.rowHeight}
+          getFixedItemSize={rowHeight}
+          style={styles.rows}
+        />
+      </View>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  tools: { rowGap: space.xs },
+  card: {
+    flex: 1,
+    overflow: 'hidden',
+    borderTopLeftRadius: radius.panel,
+    borderTopRightRadius: radius.panel,
+    backgroundColor: colors.card,
+    boxShadow: shadows.card,
+  },
+  // The ring around the current row shows the table's focus.
+  rows: { flex: 1, outlineWidth: 0 },
+});
