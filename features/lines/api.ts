@@ -1,6 +1,5 @@
 import { invoke, rpc } from '@/lib/backend/calls';
 import {
-  type Change,
   type ChangeOutcome,
   changeOutcomeSchema,
   type ChangePreview,
@@ -15,7 +14,10 @@ export function fetchSyncPage(cursor: SyncCursor | null, limit: number): Promise
   return rpc('sync_lines', { p_cursor: cursor, p_limit: limit }, syncPageSchema);
 }
 
-export function previewChange(lineIds: string[], change: Change): Promise<ChangePreview> {
+export function previewChange(
+  lineIds: string[],
+  change: ChangeRequest['change'],
+): Promise<ChangePreview> {
   return invoke('previewChange', { lineIds, change }, changePreviewSchema);
 }
 

@@ -9,13 +9,23 @@ create type private.planned_change as (
 );
 
 -- The state rules that every operation type shares. `line` is null where it is not found.
+--
+-- An offer rests on the line's tariff and may turn a service on. So it takes turns with a change of
+-- tariff, and with a change of the same service: p_service_ids are those that this change touches.
 create function private.lines_for_change(
-  p_company_id uuid, p_line_ids uuid[], p_type public.operation_type
+  p_company_id uuid, p_line_ids uuid[], p_type public.operation_type,
+  p_service_ids text[] default '{}'
 ) returns table (line_id uuid, line public.lines, refusal text)
 language sql stable as $$
   select asked.id, l, case
     when l.id is null then 'not_found'
     when o.id is not null then 'change_in_progress'
+    when l.id in (
+      select rival.line_id from public.operations rival
+      where rival.line_id = any (p_line_ids) and rival.state = 'pending'
+        and 'offer' in (rival.type, p_type)
+        and ('tariff' in (rival.type, p_type) or rival.payload -> 'services' ?| p_service_ids)
+    ) then 'change_in_progress'
     when l.status = 'active' then case when p_type = 'resume' then 'line_active' end
     when l.status = 'suspended' and p_type = 'resume' then null
     else 'line_' || l.status
@@ -43,6 +53,8 @@ end $$;
 create function private.plan_services(
   p_company_id uuid, p_line_ids uuid[], p_type public.operation_type, p_toggles jsonb
 ) returns setof private.planned_change language plpgsql stable set search_path = '' as $$
+declare
+  v_service_ids text[] := array(select jsonb_object_keys(p_toggles));
 begin
   if exists (
     select from jsonb_each(p_toggles) t
@@ -58,7 +70,7 @@ begin
     coalesce(sum(case when d.wanted then s.fee else -s.fee end)
       filter (where d.differs and s.fee_period = 'month'), 0)::bigint,
     coalesce(sum(s.fee) filter (where d.differs and d.wanted and s.fee_period = 'once'), 0)::bigint
-  from private.lines_for_change(p_company_id, p_line_ids, p_type) c
+  from private.lines_for_change(p_company_id, p_line_ids, p_type, v_service_ids) c
   cross join jsonb_each(p_toggles) t
   join public.services s on s.id = t.key
   left join public.line_services held on held.line_id = c.line_id and held.service_id = s.id
@@ -101,6 +113,8 @@ begin
       return array(
         select private.plan_forwarding(p_company_id, p_line_ids, p_change -> 'forwarding')
       );
+    when 'offer' then
+      return array(select private.plan_offer(p_company_id, p_line_ids, p_change ->> 'offerId'));
     when 'suspend', 'resume' then
       return array(
         select row(

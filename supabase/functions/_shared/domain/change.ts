@@ -43,6 +43,9 @@ export const changeSchema = z.discriminatedUnion('type', [
 ]);
 export type Change = z.infer<typeof changeSchema>;
 
+/** Requested like a change, though the operator decides what it does. */
+const offerChangeSchema = z.object({ type: z.literal('offer'), offerId: catalogueIdSchema });
+
 /** The total over every line that changes. */
 export const priceSchema = z.object({
   monthlyDifference: kopecksSchema,
@@ -55,7 +58,7 @@ export const lineIdsSchema = z.array(z.guid()).min(1).max(MAX_LINES_A_BATCH, 'to
 
 export const changePreviewRequestSchema = z.object({
   lineIds: lineIdsSchema,
-  change: changeSchema,
+  change: z.discriminatedUnion('type', [...changeSchema.options, offerChangeSchema]),
 });
 export const changeRequestSchema = changePreviewRequestSchema.extend({ shownPrice: priceSchema });
 export type ChangeRequest = z.infer<typeof changeRequestSchema>;

@@ -6,6 +6,7 @@ import { lineFactsSchema } from '../line-facts.ts';
 import { staffRoleSchema } from '../profile.ts';
 import { settlementOutcomeSchema, settlementSchema } from '../settlement.ts';
 import { emailSchema } from '../text.ts';
+import { installedEsimSchema, listedEsimSchema, listedEsimStateSchema } from './esim.ts';
 import {
   accountRowSchema,
   companyRowSchema,
@@ -15,6 +16,7 @@ import {
   transactionRowSchema,
 } from './feeds.ts';
 import { feedOf, feedOutcomeSchema, MAX_FEED_ROWS, nameField, refField } from './fields.ts';
+import { goldenNumberRowSchema, offerRowSchema } from './sales.ts';
 
 export interface Endpoint {
   method: 'GET' | 'POST';
@@ -32,6 +34,12 @@ const revocation = {
   input: z.strictObject({ email: emailSchema }),
   output: z.object({ revoked: z.boolean().describe('False if already revoked.') }),
 } as const;
+
+const listQuerySchema = z.strictObject({
+  companyRef: refField.optional(),
+  after: z.coerce.number<number>().int().min(0).default(0),
+  limit: z.coerce.number<number>().int().min(1).max(MAX_FEED_ROWS).default(1000),
+});
 
 const pendingOperationSchema = z.object({
   id: z.string(),
@@ -96,6 +104,20 @@ export const ENDPOINTS = {
     input: feedOf(transactionRowSchema, 'ref'),
     output: feedOutcomeSchema,
   },
+  feedOffers: {
+    method: 'POST',
+    path: '/offers',
+    summary: 'Add, update or withdraw offers',
+    input: feedOf(offerRowSchema, 'id'),
+    output: feedOutcomeSchema,
+  },
+  feedGoldenNumbers: {
+    method: 'POST',
+    path: '/golden-numbers',
+    summary: 'Add, update or withdraw golden numbers',
+    input: feedOf(goldenNumberRowSchema, 'msisdn'),
+    output: feedOutcomeSchema,
+  },
   registerCoordinator: {
     method: 'POST',
     path: '/coordinators',
@@ -124,11 +146,7 @@ export const ENDPOINTS = {
     method: 'GET',
     path: '/operations',
     summary: 'List pending operations, oldest first',
-    input: z.strictObject({
-      companyRef: refField.optional(),
-      after: z.coerce.number<number>().int().min(0).default(0),
-      limit: z.coerce.number<number>().int().min(1).max(MAX_FEED_ROWS).default(1000),
-    }),
+    input: listQuerySchema,
     output: z.object({ rows: z.array(pendingOperationSchema) }),
   },
   settleOperations: {
@@ -137,6 +155,20 @@ export const ENDPOINTS = {
     summary: 'Complete or fail operations',
     input: settlementSchema,
     output: settlementOutcomeSchema,
+  },
+  listEsims: {
+    method: 'GET',
+    path: '/esims',
+    summary: 'List eSIM activations that are pending, ready or voided, oldest first',
+    input: listQuerySchema.extend({ state: listedEsimStateSchema }),
+    output: z.object({ rows: z.array(listedEsimSchema) }),
+  },
+  reportEsimInstalled: {
+    method: 'POST',
+    path: '/esims/installed',
+    summary: 'Report that an eSIM is installed',
+    input: installedEsimSchema,
+    output: feedOutcomeSchema,
   },
 } satisfies Record<string, Endpoint>;
 
