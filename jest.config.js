@@ -33,6 +33,13 @@ const onPhone = (platform) => {
     testEnvironment: '<rootDir>/__tests__/support/native-environment.js',
     testMatch: ['<rootDir>/__tests__/native/**/*.test.{ts,tsx}'],
     setupFilesAfterEnv: ['<rootDir>/__tests__/support/native-setup.tsx'],
+    // renderRouter turns fake timers on, but screens that wait for a real backend need real ones.
+    fakeTimers: {
+      doNotFake: [
+        ...['setTimeout', 'setInterval', 'setImmediate', 'nextTick', 'queueMicrotask'],
+        ...['clearTimeout', 'clearInterval', 'clearImmediate'],
+      ],
+    },
     modulePathIgnorePatterns,
     transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: transformIgnorePatterns.map((it) => it.replace('(?!(', '(?!(hucre|')),

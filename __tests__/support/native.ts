@@ -13,8 +13,6 @@ export async function launch(path, email = null) {
   if (email) await supabase().auth.setSession((await signIn(email)).session);
   session$.set({ status: 'opening', error: null });
   const app = renderRouter('./app', { initialUrl: path });
-  // renderRouter turns fake timers on, and what was scheduled under them would never run.
-  act(() => jest.runOnlyPendingTimers());
   jest.useRealTimers();
   // The app polls on its own, so its updates cannot all be inside act().
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
