@@ -4,3 +4,4 @@ create sequence if not exists dev.numbers;
 create table if not exists dev.deployed (migrations text[], functions text);
 create table if not exists dev.mail (id serial, "to" text, subject text, text text, html text);
 create table if not exists dev.refused_addresses (address text);
+create table if not exists dev.demo_steps (name text primary key, at timestamptz);
