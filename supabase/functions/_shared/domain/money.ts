@@ -51,7 +51,7 @@ export function parseMoney(text: string): ParsedMoney {
     .replace(/\s+/g, ' ')
     .replace('−', '-')
     .trim();
-  if (/^-?\d{1,3}[.,]\d{3}$/.test(bare)) return { error: 'ambiguous_amount' };
+  if (/^[+-]?\d{1,3}[.,]\d{3}$/.test(bare)) return { error: 'ambiguous_amount' };
 
   const [, sign, whole, group, decimal, fraction = ''] = TYPED_AMOUNT.exec(bare) ?? [];
   if (!whole || (group && group === decimal)) return { error: 'invalid_amount' };
