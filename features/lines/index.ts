@@ -1,7 +1,7 @@
 export { previewChange, refuseIfSkipped, requestChange, saveNotes } from './api';
 export { ChangeFacts } from './components/ChangeFacts';
 export { PriceSummary } from './components/PriceSummary';
-export { OperationBadge, STATUS_TONES, StatusBadge } from './components/StatusBadge';
+export { OperationBadge, STATE_TONES, STATUS_TONES, StatusBadge } from './components/StatusBadge';
 export { isOverLimit, isUnused } from './flags';
 export { lineFullName, lineName } from './naming';
 export { listedNumbers, prepareSearch, searchLines, unknownNumbers } from './search';

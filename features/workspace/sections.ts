@@ -1,6 +1,7 @@
 import { usePathname } from 'expo-router';
 import House from 'lucide-react-native/icons/house';
 import ListTodo from 'lucide-react-native/icons/list-todo';
+import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import Settings from 'lucide-react-native/icons/settings';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Wallet from 'lucide-react-native/icons/wallet';
@@ -28,6 +29,7 @@ export function useSections(): Section[] {
       { label: t('sections.home'), icon: House, href: '/', tab: true },
       { label: t('sections.numbers'), icon: Smartphone, href: '/numbers', tab: true },
       { label: t('sections.accounts'), icon: Wallet, href: '/accounts' },
+      { label: t('sections.activity'), icon: RotateCcwClock, href: '/activity' },
       { ...settings, href: '/settings' },
     ],
     manager: [

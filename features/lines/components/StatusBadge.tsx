@@ -14,7 +14,7 @@ export const STATUS_TONES: Record<LineStatus, Tone> = {
   blocked: 'danger',
 };
 
-const STATE_TONES: Record<OperationState, Tone> = {
+export const STATE_TONES: Record<OperationState, Tone> = {
   pending: 'warning',
   done: 'success',
   failed: 'danger',

@@ -140,7 +140,7 @@ export function wordChange(
       .filter((condition) => after.forwarding?.[condition] !== undefined)
       .map((condition) => ({
         name: CONDITION_NAMES[condition][language],
-        before: wordRule(before.forwarding?.[condition]),
+        before: before.forwarding ? wordRule(before.forwarding[condition]) : null,
         after: wordRule(after.forwarding?.[condition]),
       })),
   ];

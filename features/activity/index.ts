@@ -1,0 +1,3 @@
+export { batchEntrySchema, namedLineSchema } from './api';
+export { KindIcon } from './components/KindIcon';
+export { ActivityScreen } from './screens/ActivityScreen';
