@@ -5,6 +5,7 @@ import { Screen } from '@/components/shell';
 import { Chip, ChipStrip, Column, Row } from '@/components/ui';
 import { RequireRole } from '@/features/auth';
 
+import { LineChanges } from '../components/LineChanges';
 import { useStrings } from '../locales';
 
 interface QueueTab {
@@ -12,7 +13,7 @@ interface QueueTab {
   Content: ComponentType;
 }
 
-const TABS: QueueTab[] = [];
+const TABS: QueueTab[] = [{ name: 'changes', Content: LineChanges }];
 
 export function QueueScreen(): ReactNode {
   const t = useStrings();
