@@ -1,7 +1,10 @@
 export { CheckMark, CheckRow, RadioCard, RadioRow, SwitchRow } from './Choice';
+export { DateField, typedDaySchema } from './DateField';
 export { FilterChip, type FilterOption, FilterSheet } from './FilterChip';
 export { FormField } from './FormField';
 export { PeriodChip } from './PeriodChip';
 export { PeriodField } from './PeriodField';
 export { SearchField } from './SearchField';
+export { Labelled, SelectButton, SelectField } from './SelectField';
 export { TextField } from './TextField';
+export { type FieldProps, useField } from './use-field';

@@ -6,7 +6,7 @@ import { refusalFromStatus } from '../backend/calls';
 
 const OBJECT_URL_MS = 60_000;
 
-async function download(file: StoredFile): Promise<File> {
+export async function download(file: StoredFile): Promise<File> {
   const url = await signedUrl(file);
   const cutOff = (): never => {
     throw refusalFromStatus(0);
