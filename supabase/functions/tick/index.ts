@@ -1,10 +1,12 @@
 import { callDatabase } from '../_shared/database.ts';
 import { requireSecret } from '../_shared/http/caller.ts';
 import { serve } from '../_shared/http/serve.ts';
+import { removeStrayUploads } from './stray-uploads.ts';
 
 /** All timed work. Each job is safe to run twice, or twice at once. */
 const JOBS: Record<string, () => Promise<unknown>> = {
   oldWriteResults: () => callDatabase('forget_old_writes'),
+  strayUploads: removeStrayUploads,
 };
 
 serve(async (request) => {

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { Refusal } from './refusal.ts';
 
+export const ATTACHMENTS_BUCKET = 'attachments';
 export const MAX_FILE_MB = 10;
 export const MAX_FILE_BYTES = MAX_FILE_MB * 1024 * 1024;
 const MAX_STEM_LENGTH = 100;

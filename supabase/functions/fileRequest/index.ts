@@ -1,0 +1,5 @@
+import { newRequestSchema } from '../_shared/domain/request.ts';
+import { serve } from '../_shared/http/serve.ts';
+import { requestWrite } from '../_shared/request-write.ts';
+
+serve(requestWrite('coordinator', 'file_request', newRequestSchema));

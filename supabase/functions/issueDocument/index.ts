@@ -1,0 +1,32 @@
+import { callDatabase } from '../_shared/database.ts';
+import { documentFiles, sha256Of } from '../_shared/documents.ts';
+import { ATTACHMENTS_BUCKET } from '../_shared/domain/attachment.ts';
+import { newDocumentSchema } from '../_shared/domain/document.ts';
+import { Refusal } from '../_shared/domain/refusal.ts';
+import { requireCaller } from '../_shared/http/caller.ts';
+import { serve } from '../_shared/http/serve.ts';
+import { readWrite } from '../_shared/http/write.ts';
+import { inspectUpload } from '../_shared/uploads.ts';
+
+const ALREADY_STORED = '409';
+
+serve(async (request) => {
+  const manager = await requireCaller(request, 'manager');
+  const { key, input } = await readWrite(request, newDocumentSchema);
+  const { companyId, file } = input;
+  // Only the company's own manager can read from its folder, so nobody else gets a file stored.
+  if (!file.path.startsWith(`${companyId}/`)) throw new Refusal(404, 'not_found');
+  const { attachment, bytes } = await inspectUpload(request, ATTACHMENTS_BUCKET, file, ['pdf']);
+
+  const sha256 = sha256Of(bytes);
+  const { error } = await documentFiles.upload(`${companyId}/${sha256}.pdf`, bytes, {
+    contentType: attachment.mimeType,
+  });
+  if (error && error.statusCode !== ALREADY_STORED) throw error;
+
+  return callDatabase('issue_document', {
+    p_manager_id: manager.id,
+    p_key: key,
+    p_request: { ...input, file: attachment, sha256 },
+  });
+});
