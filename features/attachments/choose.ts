@@ -56,6 +56,9 @@ export async function sortPicked(
   return choice;
 }
 
+// So that a retry does not send again the files that got through.
+const uploaded = new Set<string>();
+
 /** Puts a file in the company's folder, and gives what a write sends to attach it. Safe to retry. */
 export async function uploadFile(
   bucket: string,
@@ -63,6 +66,9 @@ export async function uploadFile(
   file: ChosenFile,
 ): Promise<Upload> {
   const path = `${companyId}/${file.id}.${file.kind}`;
-  await upload({ bucket, path }, await read(file), FILE_TYPES[file.kind].mimeType);
+  if (!uploaded.has(path)) {
+    await upload({ bucket, path }, await read(file), FILE_TYPES[file.kind].mimeType);
+    uploaded.add(path);
+  }
   return { path, name: file.name };
 }

@@ -1,13 +1,16 @@
 import { usePathname } from 'expo-router';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import House from 'lucide-react-native/icons/house';
 import ListTodo from 'lucide-react-native/icons/list-todo';
 import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import Settings from 'lucide-react-native/icons/settings';
+import Signature from 'lucide-react-native/icons/signature';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Wallet from 'lucide-react-native/icons/wallet';
 
 import type { Destination } from '@/components/shell';
 import { useProfile } from '@/context/session';
+import { useUnreadRequests } from '@/features/requests';
 import type { Role } from '@domain/profile';
 
 import { useStrings } from './locales';
@@ -21,6 +24,7 @@ export interface Section extends Destination {
 export function useSections(): Section[] {
   const t = useStrings();
   const pathname = usePathname();
+  const unreadRequests = useUnreadRequests();
 
   const settings = { label: t('sections.settings'), icon: Settings };
   const staffSettings = { ...settings, href: '/staff/settings', tab: true };
@@ -30,6 +34,13 @@ export function useSections(): Section[] {
       { label: t('sections.numbers'), icon: Smartphone, href: '/numbers', tab: true },
       { label: t('sections.accounts'), icon: Wallet, href: '/accounts' },
       { label: t('sections.activity'), icon: RotateCcwClock, href: '/activity' },
+      {
+        label: t('sections.requests'),
+        icon: ClipboardList,
+        href: '/requests',
+        unread: unreadRequests,
+      },
+      { label: t('sections.documents'), icon: Signature, href: '/documents' },
       { ...settings, href: '/settings' },
     ],
     manager: [

@@ -18,7 +18,6 @@ interface FilesFieldProps {
   max: number;
   value: ChosenFile[];
   onChange: (files: ChosenFile[]) => void;
-  /** A code from the form's schema. */
   error?: string;
   disabled?: boolean;
 }
@@ -79,7 +78,7 @@ export function FilesField({
       ) : (
         error && (
           <Text variant="caption" color="danger" role="alert">
-            {format.error(error)}
+            {error}
           </Text>
         )
       )}

@@ -4,6 +4,9 @@ import type { ComponentType, ReactNode } from 'react';
 import { Screen } from '@/components/shell';
 import { Chip, ChipStrip, Column, Row } from '@/components/ui';
 import { RequireRole } from '@/features/auth';
+import { DocumentsTab } from '@/features/documents';
+import { RequestsTab } from '@/features/requests';
+import { useLayout } from '@/lib/layout';
 
 import { LineChanges } from '../components/LineChanges';
 import { useStrings } from '../locales';
@@ -11,17 +14,24 @@ import { useStrings } from '../locales';
 interface QueueTab {
   name: 'requests' | 'changes' | 'documents' | 'reports';
   Content: ComponentType;
+  /** When wide it fills the page, and its panes scroll by themselves. */
+  panes?: boolean;
 }
 
-const TABS: QueueTab[] = [{ name: 'changes', Content: LineChanges }];
+const TABS: QueueTab[] = [
+  { name: 'requests', Content: RequestsTab, panes: true },
+  { name: 'changes', Content: LineChanges },
+  { name: 'documents', Content: DocumentsTab },
+];
 
 export function QueueScreen(): ReactNode {
   const t = useStrings();
   const { tab } = useLocalSearchParams();
   const open = TABS.find(({ name }) => name === tab) ?? TABS[0];
+  const fills = useLayout().wide && open?.panes;
   return (
     <RequireRole roles={['manager']}>
-      <Screen title={t('title')}>
+      <Screen title={t('title')} scroll={!fills}>
         <ChipStrip>
           <Row role="tablist">
             {TABS.map(({ name }) => (
@@ -37,7 +47,7 @@ export function QueueScreen(): ReactNode {
           </Row>
         </ChipStrip>
         {open && (
-          <Column gap="lg" role="tabpanel" aria-label={t(`tabs.${open.name}`)}>
+          <Column gap="lg" grow={fills} role="tabpanel" aria-label={t(`tabs.${open.name}`)}>
             <open.Content />
           </Column>
         )}

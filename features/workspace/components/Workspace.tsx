@@ -1,3 +1,4 @@
+import sumBy from 'lodash/sumBy';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import type { ReactNode } from 'react';
 
@@ -20,6 +21,7 @@ function SectionTabs(): ReactNode {
     label: t('more'),
     icon: LayoutGrid,
     current: !tabs.some((tab) => tab.current),
+    unread: sumBy(sections, ({ tab, unread = 0 }) => (tab ? 0 : unread)),
   };
   return <TabBar destinations={tabs.length < sections.length ? [...tabs, more] : tabs} />;
 }

@@ -1,0 +1,1 @@
+export { CompanyChip, CompanyField } from './components/CompanyChoice';

@@ -1,0 +1,33 @@
+import Signature from 'lucide-react-native/icons/signature';
+import { type ReactNode, useState } from 'react';
+
+import { OfflineNotice } from '@/components/status';
+import { Button } from '@/components/ui';
+import { useOnline, useSecondsLeft } from '@/lib/data';
+import type { DocumentDetail } from '@domain/document';
+
+import { useStrings } from '../locales';
+import { LockNotice } from './LockNotice';
+import { SignSheet } from './SignSheet';
+
+export function SignAction({ document }: { document: DocumentDetail }): ReactNode {
+  const t = useStrings();
+  const online = useOnline();
+  const lockSeconds = useSecondsLeft(document.signing.lockedUntil);
+  const locked = lockSeconds > 0;
+  const [open, setOpen] = useState(false);
+  if (open && locked) setOpen(false);
+
+  return (
+    <>
+      {locked ? <LockNotice secondsLeft={lockSeconds} /> : <OfflineNotice />}
+      <Button
+        icon={Signature}
+        label={t('sign.start')}
+        disabled={locked || !online}
+        onPress={() => setOpen(true)}
+      />
+      {open && <SignSheet document={document} onClose={() => setOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,105 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { FormField } from '@/components/form';
+import { TaskButton, TaskStatus } from '@/components/status';
+import { Button, Notice, Row, Sheet, Text } from '@/components/ui';
+import { useCoordinator } from '@/context/session';
+import { useSecondsLeft, useWrite } from '@/lib/data';
+import { useFormat } from '@/lib/i18n';
+import { showToast } from '@/lib/toast';
+import { type DocumentDetail, signConfirmationSchema } from '@domain/document';
+
+import { confirmSign, requestSignCode } from '../api';
+import { useStrings } from '../locales';
+
+interface SignSheetProps {
+  document: DocumentDetail;
+  onClose: () => void;
+}
+
+/** Its step follows from the server's state, so leaving the app to read the mail loses nothing. */
+export function SignSheet({ document, onClose }: SignSheetProps): ReactNode {
+  const t = useStrings();
+  const format = useFormat();
+  const { email, company } = useCoordinator();
+  const { signing } = document;
+  const codeSeconds = useSecondsLeft(signing.codeExpiresAt);
+  const resendSeconds = useSecondsLeft(signing.resendAt);
+
+  const form = useForm({
+    resolver: zodResolver(signConfirmationSchema),
+    defaultValues: { documentId: document.id, code: '' },
+  });
+  const confirming = useWrite(confirmSign, () => showToast(t('sign.done')));
+  const mailing = useWrite(requestSignCode, () => {
+    form.reset();
+    confirming.clearError();
+  });
+  const mail = (): void => mailing.run(document.id);
+  const submit = form.handleSubmit((confirmation) => confirming.run(confirmation));
+  const sheet = { title: t('sign.title'), subtitle: document.title, onClose };
+
+  if (codeSeconds === 0) {
+    return (
+      <Sheet
+        {...sheet}
+        footer={<TaskButton task={mailing} label={t('sign.send')} onPress={mail} />}
+      >
+        {(signing.codeExpiresAt ?? confirming.error) && (
+          <Notice tone="warning" text={t('errors.sign_code_expired')} />
+        )}
+        <Text>{t('sign.lead', { email, company: company.name })}</Text>
+        <Text variant="caption" color="muted">
+          {t('sign.nature')}
+        </Text>
+      </Sheet>
+    );
+  }
+
+  const resendLabel =
+    resendSeconds > 0
+      ? t('sign.resendIn', { time: format.countdown(resendSeconds) })
+      : t('sign.resend');
+  return (
+    <Sheet
+      {...sheet}
+      footer={
+        <>
+          <TaskStatus task={mailing} />
+          <TaskButton task={confirming} label={t('sign.confirm')} onPress={submit} />
+          <Button
+            small
+            variant="quiet"
+            label={resendLabel}
+            disabled={resendSeconds > 0}
+            busy={mailing.busy}
+            onPress={mail}
+          />
+        </>
+      }
+    >
+      <Text>{t('sign.sent', { email })}</Text>
+      <FormField
+        autoFocus
+        control={form.control}
+        name="code"
+        label={t('sign.code')}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        icon={KeyRound}
+        onSubmitEditing={submit}
+      />
+      <Row spread wrap>
+        <Text variant="label" color="navy">
+          {t('sign.attempts', { count: signing.attemptsLeft })}
+        </Text>
+        <Text role="timer" variant="caption" color="muted">
+          {t('sign.validFor', { time: format.countdown(codeSeconds) })}
+        </Text>
+      </Row>
+    </Sheet>
+  );
+}

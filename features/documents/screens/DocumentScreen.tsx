@@ -1,0 +1,101 @@
+import { useLocalSearchParams } from 'expo-router';
+import Download from 'lucide-react-native/icons/download';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Screen } from '@/components/shell';
+import { Loaded, TaskStatus } from '@/components/status';
+import { Button, Card, Column, Notice, Row, Text } from '@/components/ui';
+import { useTask } from '@/lib/data';
+import { openFile, saveFile, type StoredFile } from '@/lib/files';
+import { useLayout } from '@/lib/layout';
+import { sizes, space } from '@/lib/theme';
+import type { DocumentDetail } from '@domain/document';
+
+import { fileOf } from '../api';
+import { DocumentFacts } from '../components/DocumentFacts';
+import { SignAction } from '../components/SignAction';
+import { Viewer } from '../components/Viewer';
+import { useStrings } from '../locales';
+import { useDocument } from '../store';
+
+function About({ document }: { document: DocumentDetail }): ReactNode {
+  const t = useStrings();
+  const delivery = useTask((deliver: (file: StoredFile) => Promise<void>) =>
+    deliver(fileOf(document)),
+  );
+  const button = { small: true, variant: 'outline', style: styles.action } as const;
+  return (
+    <Column gap="md">
+      <Text variant="bar" color="navy" level={2}>
+        {document.title}
+      </Text>
+      {document.state === 'expired' && (
+        <Notice tone="warning" text={t('errors.document_expired')} />
+      )}
+      <DocumentFacts document={document} />
+      <TaskStatus task={delivery} />
+      <Row wrap>
+        <Button
+          {...button}
+          icon={ExternalLink}
+          label={t('viewer.open')}
+          onPress={() => delivery.run(openFile)}
+        />
+        <Button
+          {...button}
+          icon={Download}
+          label={t('viewer.save')}
+          onPress={() => delivery.run(saveFile)}
+        />
+      </Row>
+    </Column>
+  );
+}
+
+export function DocumentScreen(): ReactNode {
+  const t = useStrings();
+  const { wide } = useLayout();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const loading = useDocument(id);
+  const sign = loading.data?.state === 'pending' && <SignAction key={id} document={loading.data} />;
+
+  return (
+    <Screen
+      title={t('document')}
+      back="/documents"
+      width={wide ? 'full' : 'form'}
+      scroll={!wide}
+      footer={!wide && sign}
+    >
+      <Loaded from={loading}>
+        {(document) =>
+          wide ? (
+            <View style={styles.page}>
+              <Column grow>
+                <Viewer file={fileOf(document)} />
+              </Column>
+              <Card style={styles.side}>
+                <ScrollView>
+                  <About document={document} />
+                </ScrollView>
+                {sign}
+              </Card>
+            </View>
+          ) : (
+            <Card>
+              <About document={document} />
+            </Card>
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, flexDirection: 'row', gap: space.xl, paddingBottom: space.xl },
+  side: { width: '42%', maxWidth: sizes.sidePanel },
+  action: { flexGrow: 1 },
+});

@@ -1,0 +1,92 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactNode, useEffect } from 'react';
+import { z } from 'zod';
+
+import { FormField, useField } from '@/components/form';
+import { ChipChoice, Section } from '@/components/ui';
+import { type ChosenFile, FilesField, SendButton } from '@/features/attachments';
+import { useWrite } from '@/lib/data';
+import { useFormat } from '@/lib/i18n';
+import { showToast } from '@/lib/toast';
+import { FILE_KINDS } from '@domain/attachment';
+import {
+  checkComment,
+  checkReply,
+  entryTextSchema,
+  managerStatusSchema,
+  MAX_ATTACHMENTS,
+  REQUEST_STATUS_NAMES,
+  type ServiceRequest,
+} from '@domain/request';
+
+import { writeRequest } from '../api';
+import { useDraftForm } from '../drafts';
+import { useStrings } from '../locales';
+import { useIsManager } from '../store';
+
+const formSchema = z.object({
+  status: managerStatusSchema,
+  text: entryTextSchema,
+  attachments: z.custom<ChosenFile[]>(),
+});
+type Entry = z.infer<typeof formSchema>;
+
+const SIDES = {
+  coordinator: { write: 'replyToRequest', schema: formSchema.superRefine(checkReply) },
+  manager: { write: 'setRequestStatus', schema: formSchema.superRefine(checkComment) },
+} as const;
+
+/** Adds to the thread: a coordinator's reply, or a manager's comment and status. */
+export function EntryForm({ request }: { request: ServiceRequest }): ReactNode {
+  const t = useStrings();
+  const format = useFormat();
+  const side = useIsManager() ? 'manager' : 'coordinator';
+  const status = request.status === 'new' ? 'inProgress' : request.status;
+  const { form, discard } = useDraftForm<Entry, Entry>(
+    request.id,
+    { status, text: '', attachments: [] },
+    zodResolver(SIDES[side].schema),
+  );
+  const { control, setValue } = form;
+  const statusField = useField(control, 'status');
+  const files = useField(control, 'attachments');
+  useEffect(() => setValue('status', status), [setValue, status]);
+
+  const sending = useWrite(
+    (entry: Entry, key) =>
+      writeRequest(SIDES[side].write, request.company.id, { ...entry, requestId: request.id, key }),
+    (_, sent) => {
+      discard();
+      setValue('status', sent.status);
+      showToast(t(`entry.${side}.sent`));
+    },
+  );
+
+  return (
+    <Section title={t(`entry.${side}.title`)}>
+      {side === 'manager' && (
+        <ChipChoice
+          {...statusField}
+          label={t('status')}
+          options={managerStatusSchema.options.map((value) => ({
+            value,
+            label: format.pick(REQUEST_STATUS_NAMES[value]),
+          }))}
+        />
+      )}
+      <FormField
+        multiline
+        control={control}
+        name="text"
+        label={t(`entry.${side}.label`)}
+        readOnly={sending.busy}
+      />
+      <FilesField {...files} kinds={FILE_KINDS} max={MAX_ATTACHMENTS} disabled={sending.busy} />
+      <SendButton
+        task={sending}
+        label={t(`entry.${side}.send`)}
+        onPress={form.handleSubmit((entry) => sending.run(entry))}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,4 @@
+export { NewRequestScreen } from './screens/NewRequestScreen';
+export { RequestsScreen } from './screens/RequestsScreen';
+export { RequestsTab } from './screens/RequestsTab';
+export { useUnreadRequests } from './store';

@@ -1,0 +1,145 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { z } from 'zod';
+
+import { FormField, Labelled, useField } from '@/components/form';
+import { Screen } from '@/components/shell';
+import { Card, ChipChoice, Column, Columns } from '@/components/ui';
+import { useCoordinator } from '@/context/session';
+import { FilesField, SendButton } from '@/features/attachments';
+import { useWrite } from '@/lib/data';
+import { useLayout } from '@/lib/layout';
+import { showToast } from '@/lib/toast';
+import { FILE_KINDS } from '@domain/attachment';
+import {
+  actionKindSchema,
+  fieldsOf,
+  MAX_ATTACHMENTS,
+  type RequestSubject,
+  requestTypeSchema,
+} from '@domain/request';
+
+import { writeRequest } from '../api';
+import { RequestField } from '../components/RequestField';
+import { TypeChoice } from '../components/TypeChoice';
+import { useDraftForm } from '../drafts';
+import { useStrings } from '../locales';
+import { useFieldLabel } from '../naming';
+import {
+  BLANK_FIELDS,
+  type FilledRequestForm,
+  type RequestFormValues,
+  resolverFor,
+} from '../request-form';
+
+const paramsSchema = z.object({
+  type: requestTypeSchema.optional().catch(undefined),
+  kind: actionKindSchema.default('newLine').catch('newLine'),
+  line: z.guid().optional().catch(undefined),
+});
+type Params = z.infer<typeof paramsSchema>;
+
+/** A link may name the line. The one from a lost or stolen SIM leaves nothing to fill in. */
+function useStartingValues({ kind, line }: Params): RequestFormValues {
+  const t = useStrings();
+  const simLost = line !== undefined && kind === 'replaceSim';
+  return {
+    fields: {
+      ...BLANK_FIELDS,
+      lineIds: line ? [line] : [],
+      simReason: simLost ? 'lostOrStolen' : '',
+    },
+    description: simLost ? t('form.simLost') : '',
+    attachments: [],
+  };
+}
+
+function NewRequest(params: Params): ReactNode {
+  const t = useStrings();
+  const { wide } = useLayout();
+  const { company } = useCoordinator();
+  const { type = 'ownerChange', kind } = params;
+  const subject: RequestSubject = { type, kind: type === 'accountAction' ? kind : null };
+  const hasForm = wide || params.type !== undefined;
+  const labelOf = useFieldLabel(subject);
+
+  const { form, discard } = useDraftForm(
+    `new ${params.line}`,
+    useStartingValues(params),
+    resolverFor(subject),
+  );
+  const files = useField(form.control, 'attachments');
+  const sending = useWrite(
+    (request: FilledRequestForm & RequestSubject, key) =>
+      writeRequest('fileRequest', company.id, { ...request, key }),
+    (id) => {
+      discard();
+      showToast(t('form.sent'));
+      router.replace(`/requests/${id}`);
+    },
+  );
+
+  const Body = wide ? Card : Column;
+  const send = (
+    <SendButton
+      task={sending}
+      label={t('form.send')}
+      onPress={form.handleSubmit((filled) => sending.run({ ...filled, ...subject }))}
+    />
+  );
+
+  return (
+    <Screen
+      title={t('new')}
+      back="/requests"
+      width={wide ? 'page' : 'form'}
+      footer={!wide && hasForm && send}
+    >
+      <Columns shares={[2, 3]}>
+        <TypeChoice
+          value={hasForm ? type : undefined}
+          onChange={(chosen) => router.setParams({ type: chosen })}
+        />
+        {hasForm && (
+          <Body gap="lg">
+            {subject.kind && (
+              <Labelled label={t('form.action')}>
+                <ChipChoice
+                  label={t('form.action')}
+                  options={actionKindSchema.options.map((value) => ({
+                    value,
+                    label: t(`kinds.${value}`),
+                  }))}
+                  value={kind}
+                  onChange={(chosen) => router.setParams({ kind: chosen })}
+                />
+              </Labelled>
+            )}
+            {fieldsOf(subject).map((name) => (
+              <RequestField key={name} control={form.control} name={name} label={labelOf(name)} />
+            ))}
+            <FormField
+              multiline
+              control={form.control}
+              name="description"
+              label={t('form.description')}
+              hint={t(`descriptionHints.${type === 'accountAction' ? kind : type}`)}
+            />
+            <FilesField
+              {...files}
+              kinds={FILE_KINDS}
+              max={MAX_ATTACHMENTS}
+              disabled={sending.busy}
+            />
+            {wide && send}
+          </Body>
+        )}
+      </Columns>
+    </Screen>
+  );
+}
+
+export function NewRequestScreen(): ReactNode {
+  const params = paramsSchema.parse(useLocalSearchParams());
+  return <NewRequest key={params.line} {...params} />;
+}
