@@ -13,4 +13,8 @@ export const settings = {
   supabaseUrl: required.EXPO_PUBLIC_SUPABASE_URL ?? '',
   supabaseKey: required.EXPO_PUBLIC_SUPABASE_ANON_KEY ?? '',
   defaultLanguage: process.env.EXPO_PUBLIC_DEFAULT_LANGUAGE,
+  supportHours: {
+    en: process.env.EXPO_PUBLIC_SUPPORT_HOURS_EN?.trim() || undefined,
+    uk: process.env.EXPO_PUBLIC_SUPPORT_HOURS_UK?.trim() || undefined,
+  },
 };

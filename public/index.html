@@ -28,6 +28,10 @@
         outline: 2px solid #4a6cff;
         outline-offset: 2px;
       }
+      /* A field of several lines grows with its text, as it does on a phone. */
+      textarea {
+        field-sizing: content;
+      }
       /* A field's frame shows its focus. */
       input:focus-visible,
       textarea:focus-visible {

@@ -78,7 +78,7 @@ export function TextField({
             setFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, input.multiline && !round && styles.paragraph]}
+          style={[styles.input, input.multiline && (round ? styles.growing : styles.paragraph)]}
         />
         {accessory ??
           (icon && (
@@ -123,5 +123,6 @@ const styles = StyleSheet.create({
     color: colors.text,
   },
   paragraph: { minHeight: 104, textAlignVertical: 'top' },
+  growing: { maxHeight: 134, lineHeight: 22 },
   icon: { paddingRight: space.md },
 });

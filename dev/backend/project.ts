@@ -52,5 +52,10 @@ export const localProject = once((): LocalProject => {
 /** The settings that point the app at the local project. */
 export function appSettings(): Record<string, string> {
   const { url, publishableKey } = localProject();
-  return { EXPO_PUBLIC_SUPABASE_URL: url, EXPO_PUBLIC_SUPABASE_ANON_KEY: publishableKey };
+  return {
+    EXPO_PUBLIC_SUPABASE_URL: url,
+    EXPO_PUBLIC_SUPABASE_ANON_KEY: publishableKey,
+    EXPO_PUBLIC_SUPPORT_HOURS_EN: 'Mon–Fri, 08:00–20:00 Kyiv time',
+    EXPO_PUBLIC_SUPPORT_HOURS_UK: 'пн–пт, 08:00–20:00 за Києвом',
+  };
 }

@@ -1,7 +1,7 @@
 export { useOnline } from '../backend/connection';
 export { type Cached, cached } from './cache';
 export { serverNow, useNow, useSecondsLeft, useToday } from './clock';
-export type { FetchContext } from './entry';
+export type { Entry, FetchContext } from './entry';
 export { owner$ } from './owner';
 export { createPagedResource, type Page, type PagedLoadable, pageSchema, usePaged } from './paged';
 export { lastUpdated$, refresh, useQuickPulse } from './pulse';

@@ -1,4 +1,4 @@
-import { observable } from '@legendapp/state';
+import { event, observable } from '@legendapp/state';
 import { addNetworkStateListener } from 'expo-network';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
@@ -30,6 +30,9 @@ let lastBeatHeard = 0;
 owner$.onChange(() => {
   revisions = {};
 });
+
+/** The backend has just answered, so what waits for a connection may try again. */
+export const pulseHeard = event();
 
 /** When the oldest data on screen was last known to be current. */
 export const lastUpdated$ = observable<number | null>(null);
@@ -64,6 +67,7 @@ async function listen(): Promise<boolean> {
     lastBeatHeard = beat;
     revisions = pulse.topics;
     setServerTime(pulse.now);
+    pulseHeard.fire();
   }
   return pulse !== null;
 }

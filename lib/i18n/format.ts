@@ -14,6 +14,8 @@ import type { Refusal } from '@domain/refusal';
 import { i18n, useLanguage } from './language';
 import { serverNow } from '../data/clock';
 
+type CodedError = Pick<Refusal, 'code' | 'details'> | string;
+
 export interface Format {
   language: Language;
   pick: (text: Bilingual) => string;
@@ -29,7 +31,7 @@ export interface Format {
   /** 14:05, or 23:14:05 from an hour up. */
   countdown: (seconds: number) => string;
   /** Words a refusal, or a code from a form's schema. */
-  error: (error: Refusal | string) => string;
+  error: (error: CodedError) => string;
 }
 
 const SIZE_UNITS = { en: ['KB', 'MB', 'GB'], uk: ['КБ', 'МБ', 'ГБ'] };
@@ -45,7 +47,7 @@ function formatCountdown(seconds: number): string {
   return seconds < 3600 ? minutesAndSeconds : `${Math.floor(seconds / 3600)}:${minutesAndSeconds}`;
 }
 
-function wordError(error: Refusal | string): string {
+function wordError(error: CodedError): string {
   const { code, details } = typeof error === 'string' ? { code: error, details: {} } : error;
   return i18n.t([code, 'server_error'], { ns: 'errors', nsSeparator: false, replace: details });
 }
