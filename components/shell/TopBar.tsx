@@ -17,6 +17,8 @@ export interface HeaderProps {
   subtitle?: string;
   /** Where Back leads when there is no screen under this one, as after a reload. */
   back?: Href;
+  /** Takes Back over, for a screen that has steps of its own. */
+  onBack?: () => void;
   /** BarActions. */
   actions?: ReactNode;
   /** More on the navy of a phone's top bar, under its title. */
@@ -25,7 +27,7 @@ export interface HeaderProps {
   titleAlign?: 'centre' | 'start' | 'none';
 }
 
-function BackButton({ fallback }: { fallback: Href }): ReactNode {
+function BackButton({ fallback, onBack }: { fallback: Href; onBack?: () => void }): ReactNode {
   const t = useCommonStrings();
   const { wide } = useLayout();
   const navigation = useNavigation();
@@ -42,7 +44,7 @@ function BackButton({ fallback }: { fallback: Href }): ReactNode {
       size={26}
       label={t('back')}
       color={wide ? 'navy' : 'onNavy'}
-      onPress={goBack}
+      onPress={onBack ?? goBack}
       style={styles.back}
     />
   );
@@ -64,6 +66,7 @@ export function BarAction({
 export function TopBar({
   title,
   back,
+  onBack,
   actions,
   hero,
   titleAlign = 'centre',
@@ -77,7 +80,9 @@ export function TopBar({
     >
       <Row gap="xs" style={styles.line}>
         {(centred || back) && (
-          <Row style={centred && styles.side}>{back && <BackButton fallback={back} />}</Row>
+          <Row style={centred && styles.side}>
+            {back && <BackButton fallback={back} onBack={onBack} />}
+          </Row>
         )}
         {titleAlign !== 'none' && (
           <Text
@@ -99,10 +104,10 @@ export function TopBar({
   );
 }
 
-export function PageHeading({ title, subtitle, back, actions }: HeaderProps): ReactNode {
+export function PageHeading({ title, subtitle, back, onBack, actions }: HeaderProps): ReactNode {
   return (
     <Row gap="md" style={styles.line}>
-      {back && <BackButton fallback={back} />}
+      {back && <BackButton fallback={back} onBack={onBack} />}
       <Row grow wrap gap="md" style={styles.titles}>
         <Text variant="display" color="navy" level={1}>
           {title}
