@@ -1,4 +1,5 @@
-// Makes the fonts and icons in assets/ and public/. Run with: npx tsx dev/assets/draw.ts
+// Makes the fonts and icons in assets/ and public/, and the font of PDF reports.
+// Run with: npx tsx dev/assets/draw.ts
 import { copyFileSync, readFileSync, writeFileSync } from 'node:fs';
 
 import { chromium } from '@playwright/test';
@@ -28,9 +29,27 @@ const ICONS = [
   { file: 'public/icon-512.png', size: 512, share: 0.52, ground: 'square' },
 ] as const;
 
+const readFont = (name: string, weight: number): Buffer =>
+  readFileSync(`${FONT_PACKAGE}/${weight}${name}/Montserrat_${weight}${name}.ttf`);
+
+// A module, because a function can be deployed with static files only through Docker.
+async function writeReportFont(): Promise<void> {
+  const weights: Record<string, string> = {};
+  for (const name of ['Medium', 'Bold'] as const) {
+    const options = { ...LEAN, keepFeatures: ['tnum'], targetFormat: 'sfnt' as const };
+    const subset = await subsetFont(readFont(name, WEIGHTS[name]), CHARACTERS, options);
+    weights[name] = subset.toString('base64');
+  }
+  const licence = readFileSync(`${FONT_PACKAGE}/LICENSE_FONT`, 'utf8').replace(/ *\r?\n/g, '\n');
+  writeFileSync(
+    'supabase/functions/_shared/reports/pdf/montserrat.generated.ts',
+    `/*!\n${licence}\n*/\nexport const MONTSERRAT = ${JSON.stringify(weights, null, 2)};\n`,
+  );
+}
+
 async function subsetFonts(): Promise<void> {
   for (const [name, weight] of Object.entries(WEIGHTS)) {
-    const font = readFileSync(`${FONT_PACKAGE}/${weight}${name}/Montserrat_${weight}${name}.ttf`);
+    const font = readFont(name, weight);
     for (const [extension, targetFormat] of [
       ['ttf', 'sfnt'],
       ['woff2', 'woff2'],
@@ -65,4 +84,4 @@ async function drawIcons(): Promise<void> {
   await browser.close();
 }
 
-void Promise.all([subsetFonts(), drawIcons()]);
+void Promise.all([subsetFonts(), writeReportFont(), drawIcons()]);

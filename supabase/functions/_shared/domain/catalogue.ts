@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { bilingualSchema } from './language.ts';
+import { bilingualSchema, type Language } from './language.ts';
 
 /** The five blocks are services with fixed ids, in the order that screens list them. */
 export const BLOCK_IDS = [
@@ -39,3 +39,11 @@ export const catalogueSchema = z.object({
 export type Catalogue = z.infer<typeof catalogueSchema>;
 export type Tariff = Catalogue['tariffs'][number];
 export type Service = Catalogue['services'][number];
+
+type Named = Pick<Tariff, 'id' | 'name'>;
+/** As much of the catalogue as wording needs. */
+export type CatalogueNames = Record<keyof Catalogue, Named[]>;
+
+export function nameIn(entries: Named[], id: string, language: Language): string {
+  return entries.find((entry) => entry.id === id)?.name[language] ?? id;
+}

@@ -1,5 +1,5 @@
 import { formatAccountNumber } from './account.ts';
-import { type Catalogue, isBlockId } from './catalogue.ts';
+import { type CatalogueNames, isBlockId, nameIn } from './catalogue.ts';
 import type { OperationState, SuspendReason } from './change.ts';
 import {
   type ForwardingCondition,
@@ -34,6 +34,9 @@ export const OPERATION_STATE_NAMES: Record<OperationState, Bilingual> = {
   done: { en: 'Done', uk: 'Виконано' },
   failed: { en: 'Failed', uk: 'Не виконано' },
 };
+
+/** History and reports also hold lines that have been closed. */
+export const HELD_STATUS_NAMES = { ...STATUS_NAMES, closed: { en: 'Closed', uk: 'Закритий' } };
 
 export const CONDITION_NAMES: Record<ForwardingCondition, Bilingual> = {
   always: { en: 'Always', uk: 'Завжди' },
@@ -70,7 +73,6 @@ export const FACT_NAMES: Record<PlainFact, Bilingual> = {
 
 const WORDS = {
   none: { en: 'None', uk: 'Немає' },
-  closed: { en: 'Closed', uk: 'Закритий' },
   on: { en: 'On', uk: 'Увімкнено' },
   off: { en: 'Off', uk: 'Вимкнено' },
   blocked: { en: 'Blocked', uk: 'Заборонено' },
@@ -92,16 +94,13 @@ export function formatForwardingRule(rule: ForwardingRule, language: Language): 
 
 export function wordChange(
   { before, after }: { before: LineFacts; after: LineFacts },
-  catalogue: Catalogue,
+  catalogue: CatalogueNames,
   language: Language,
 ): WordedFact[] {
-  const nameIn = (entries: Catalogue[keyof Catalogue], id: string): string =>
-    entries.find((entry) => entry.id === id)?.name[language] ?? id;
-
   const formats: { [Fact in PlainFact]?: (value: NonNullable<PlainFacts[Fact]>) => string } = {
     offer: (offer) => offer.title[language],
-    tariffId: (id) => nameIn(catalogue.tariffs, id),
-    status: (status) => (status === 'closed' ? WORDS.closed : STATUS_NAMES[status])[language],
+    tariffId: (id) => nameIn(catalogue.tariffs, id, language),
+    status: (status) => HELD_STATUS_NAMES[status][language],
     reason: (reason) => SUSPEND_REASON_NAMES[reason][language],
     msisdn: formatPhone,
     accountNumber: formatAccountNumber,
@@ -132,7 +131,7 @@ export function wordChange(
       return { name: FACT_NAMES[fact][language], before: wordFact(before, fact), after: value };
     }),
     ...Object.entries(after.services ?? {}).map(([id, on]) => ({
-      name: nameIn(catalogue.services, id),
+      name: nameIn(catalogue.services, id, language),
       before: wordToggle(id, !on),
       after: wordToggle(id, on),
     })),
