@@ -12,27 +12,30 @@ create type private.planned_change as (
 --
 -- An offer rests on the line's tariff and may turn a service on. So it takes turns with a change of
 -- tariff, and with a change of the same service: p_service_ids are those that this change touches.
+--
+-- Each line is looked up by key, in subqueries that the planner cannot turn into joins: with
+-- statistics older than a company or its last batch, a join compares every line with every other.
 create function private.lines_for_change(
   p_company_id uuid, p_line_ids uuid[], p_type public.operation_type,
   p_service_ids text[] default '{}'
 ) returns table (line_id uuid, line public.lines, refusal text)
 language sql stable as $$
-  select asked.id, l, case
+  select asked.id, l::public.lines, case
     when l.id is null then 'not_found'
-    when o.id is not null then 'change_in_progress'
-    when l.id in (
-      select rival.line_id from public.operations rival
-      where rival.line_id = any (p_line_ids) and rival.state = 'pending'
-        and 'offer' in (rival.type, p_type)
-        and ('tariff' in (rival.type, p_type) or rival.payload -> 'services' ?| p_service_ids)
+    when (
+      select bool_or(o.type = p_type or (
+        'offer' in (o.type, p_type)
+        and ('tariff' in (o.type, p_type) or o.payload -> 'services' ?| p_service_ids)
+      ))
+      from public.operations o where o.line_id = l.id and o.state = 'pending'
     ) then 'change_in_progress'
     when l.status = 'active' then case when p_type = 'resume' then 'line_active' end
     when l.status = 'suspended' and p_type = 'resume' then null
     else 'line_' || l.status
   end
   from (select distinct unnest(p_line_ids) as id) asked
-  left join public.lines l on l.id = asked.id and l.company_id = p_company_id and l.closed_at is null
-  left join public.operations o on o.line_id = l.id and o.type = p_type and o.state = 'pending'
+  left join lateral (select * from public.lines where id = asked.id limit 1) l
+    on l.company_id = p_company_id and l.closed_at is null
 $$;
 
 create function private.plan_tariff(p_company_id uuid, p_line_ids uuid[], p_tariff_id text)

@@ -28,7 +28,9 @@ begin
       changed, private.pick(stored, changed), 0, 0
     )::private.planned_change
     from jsonb_to_recordset(p_request -> 'rows') r ("lineId" uuid, notes jsonb, seen jsonb)
-    left join public.lines l on l.id = r."lineId" and l.company_id = v_company and l.closed_at is null
+    -- A look-up by key, for the reason given at lines_for_change.
+    left join lateral (select * from public.lines where id = r."lineId" limit 1) l
+      on l.company_id = v_company and l.closed_at is null
     cross join jsonb_build_object(
       'label', l.label, 'costCentre', l.cost_centre, 'monthlyLimit', l.monthly_limit
     ) stored

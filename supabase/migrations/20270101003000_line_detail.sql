@@ -9,14 +9,13 @@ where (e.operation_id is null or e.result = 'requested')
 
 grant select on private.change_results to authenticated;
 
-create function private.require_open_line(p_line_id uuid) returns public.lines
+create function private.require_open_line(p_company_id uuid, p_line_id uuid) returns public.lines
 language plpgsql stable set search_path = '' as $$
 declare
-  v_company uuid := private.require_company();
   line public.lines;
 begin
   select * into line from public.lines
-  where id = p_line_id and company_id = v_company and closed_at is null;
+  where id = p_line_id and company_id = p_company_id and closed_at is null;
   if not found then perform private.refuse(404, 'not_found'); end if;
   return line;
 end $$;
@@ -25,7 +24,7 @@ end $$;
 create function public.line_detail(p_line_id uuid) returns jsonb
 language plpgsql stable set search_path = '' as $$
 declare
-  line public.lines := private.require_open_line(p_line_id);
+  line public.lines := private.require_open_line(private.require_company(), p_line_id);
   v_month date := private.kyiv_month(now());
 begin
   return jsonb_build_object(
@@ -63,7 +62,7 @@ end $$;
 create function public.line_history(p_line_id uuid, p_cursor bigint default null) returns jsonb
 language plpgsql stable set search_path = '' as $$
 declare
-  line public.lines := private.require_open_line(p_line_id);
+  line public.lines := private.require_open_line(private.require_company(), p_line_id);
   page_size constant int := 20;
 begin
   return (

@@ -1,14 +1,3 @@
-create function private.require_open_line(p_company_id uuid, p_line_id uuid) returns public.lines
-language plpgsql stable set search_path = '' as $$
-declare
-  line public.lines;
-begin
-  select * into line from public.lines
-  where id = p_line_id and company_id = p_company_id and closed_at is null;
-  if not found then perform private.refuse(404, 'not_found'); end if;
-  return line;
-end $$;
-
 -- For a change that is only ever made to one line: what would skip it in a batch refuses it.
 create function private.require_line_for_change(
   p_company_id uuid, p_line_id uuid, p_type public.operation_type
