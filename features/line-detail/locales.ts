@@ -30,6 +30,7 @@ export const useStrings = defineStrings('lineDetail', {
     lost: {
       title: 'SIM lost or stolen',
       text: 'Have it replaced before you resume. The number stays the same.',
+      replace: 'Request a new SIM',
     },
     spend: {
       title: 'This month',
@@ -85,6 +86,7 @@ export const useStrings = defineStrings('lineDetail', {
     lost: {
       title: 'SIM втрачено або викрадено',
       text: 'Замініть її, перш ніж відновлювати звʼязок. Номер не зміниться.',
+      replace: 'Замовити нову SIM',
     },
     spend: {
       title: 'Цього місяця',

@@ -1,7 +1,8 @@
+import CardSim from 'lucide-react-native/icons/card-sim';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 
-import { Notice } from '@/components/ui';
+import { Button, Notice } from '@/components/ui';
 import { useFormat } from '@/lib/i18n';
 import type { Catalogue } from '@domain/catalogue';
 import { CHANGE_NAMES, wordChange } from '@domain/change-wording';
@@ -41,7 +42,18 @@ export function LineNotices({ line, catalogue, detail }: OpenLine): ReactNode {
       {unfinished.map((operation) => (
         <OperationNotice key={operation.id} operation={operation} catalogue={catalogue} />
       ))}
-      {(line.simLost || reportedLost) && <Notice title={t('lost.title')} text={t('lost.text')} />}
+      {(line.simLost || reportedLost) && (
+        <>
+          <Notice title={t('lost.title')} text={t('lost.text')} />
+          <Button
+            small
+            variant="outline"
+            icon={CardSim}
+            label={t('lost.replace')}
+            href={`/requests/new?type=accountAction&kind=replaceSim&line=${line.id}`}
+          />
+        </>
+      )}
     </>
   );
 }
