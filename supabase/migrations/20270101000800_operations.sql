@@ -40,11 +40,14 @@ create table public.operations (
   settled_at timestamptz,
   -- Null when the operator's system settled it.
   settled_by uuid references public.staff,
-  check ((state = 'failed') = (error is not null))
+  check ((state = 'failed') = (error is not null)),
+  check ((state = 'pending') = (settled_at is null))
 );
 create unique index operations_one_pending_key on public.operations (line_id, type)
 where state = 'pending';
-create index operations_pending_idx on public.operations (position) where state = 'pending';
+-- The operator's queue. Its condition is worded otherwise than the index above on purpose: while
+-- statistics say that nothing is pending, a look-up by line would read the whole of this one.
+create index operations_queue_idx on public.operations (position) where settled_at is null;
 create index operations_line_idx on public.operations (line_id, position desc);
 create index operations_batch_idx on public.operations (batch_id, state);
 

@@ -67,20 +67,24 @@ begin
     perform private.refuse(409, 'not_offered');
   end if;
   return query
-  select c.line_id, coalesce(c.refusal, case when not bool_or(d.differs) then 'no_change' end),
-    jsonb_build_object('services', jsonb_object_agg(s.id, d.wanted) filter (where d.differs)),
-    jsonb_build_object('services', jsonb_object_agg(s.id, not d.wanted) filter (where d.differs)),
-    coalesce(sum(case when d.wanted then s.fee else -s.fee end)
-      filter (where d.differs and s.fee_period = 'month'), 0)::bigint,
-    coalesce(sum(s.fee) filter (where d.differs and d.wanted and s.fee_period = 'once'), 0)::bigint
+  with toggles as materialized (
+    select s.id, s.fee, s.fee_period, (p_toggles -> s.id)::boolean as wanted
+    from public.services s where s.id = any (v_service_ids)
+  )
+  select c.line_id, coalesce(c.refusal, case when d.after is null then 'no_change' end),
+    jsonb_build_object('services', d.after), jsonb_build_object('services', d.before),
+    coalesce(d.monthly, 0)::bigint, coalesce(d.once, 0)::bigint
   from private.lines_for_change(p_company_id, p_line_ids, p_type, v_service_ids) c
-  cross join jsonb_each(p_toggles) t
-  join public.services s on s.id = t.key
-  left join public.line_services held on held.line_id = c.line_id and held.service_id = s.id
   cross join lateral (
-    select t.value::boolean as wanted, t.value::boolean <> coalesce(held.active, false) as differs
-  ) d
-  group by c.line_id, c.refusal;
+    select jsonb_object_agg(t.id, t.wanted) as after, jsonb_object_agg(t.id, not t.wanted) as before,
+      sum(case when t.wanted then t.fee else -t.fee end) filter (where t.fee_period = 'month')
+        as monthly,
+      sum(t.fee) filter (where t.wanted and t.fee_period = 'once') as once
+    from toggles t
+    where t.wanted <> (t.id = any (array(
+      select service_id from public.line_services where line_id = c.line_id and active
+    )))
+  ) d;
 end $$;
 
 create function private.plan_forwarding(p_company_id uuid, p_line_ids uuid[], p_rules jsonb)

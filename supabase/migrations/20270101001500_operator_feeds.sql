@@ -179,7 +179,7 @@ begin
     join public.companies c on c.id = o.company_id
     join public.batches b on b.id = o.batch_id
     join public.coordinators who on who.id = b.coordinator_id
-    where o.state = 'pending' and o.position > (p_query ->> 'after')::bigint
+    where o.settled_at is null and o.position > (p_query ->> 'after')::bigint
       and (v_company is null or o.company_id = v_company)
     order by o.position
     limit (p_query ->> 'limit')::int
