@@ -1,12 +1,16 @@
+import { drainOutbox } from './outbox.ts';
+import { removeStrayUploads } from './stray-uploads.ts';
 import { callDatabase } from '../_shared/database.ts';
 import { requireSecret } from '../_shared/http/caller.ts';
 import { serve } from '../_shared/http/serve.ts';
-import { removeStrayUploads } from './stray-uploads.ts';
 
 /** All timed work. Each job is safe to run twice, or twice at once. */
 const JOBS: Record<string, () => Promise<unknown>> = {
   oldWriteResults: () => callDatabase('forget_old_writes'),
   strayUploads: removeStrayUploads,
+  oldNotifications: () => callDatabase('forget_old_notifications'),
+  // Last, so that a slow mail server holds up nothing else.
+  mail: drainOutbox,
 };
 
 serve(async (request) => {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import type { Bilingual } from './language.ts';
+import { operationTypeSchema } from './change.ts';
+import { requestStatusSchema, requestTypeSchema } from './request.ts';
 
 export const notificationCategorySchema = z.enum([
   'changes',
@@ -12,26 +13,58 @@ export const notificationCategorySchema = z.enum([
 ]);
 export type NotificationCategory = z.infer<typeof notificationCategorySchema>;
 
-const reportSchema = z.object({ type: z.string(), periodFrom: z.string(), periodTo: z.string() });
+const lineSchema = z.object({ msisdn: z.string(), label: z.string().nullable() });
 
 /** The kinds that private.notify takes, each with its details. */
 export const noticeSchema = z.discriminatedUnion('kind', [
-  // Category 'reports'.
-  z.object({ kind: z.literal('reportReady'), details: reportSchema }),
-  z.object({ kind: z.literal('reportFailed'), details: reportSchema }),
-  // Category 'requests'.
+  z.object({
+    kind: z.literal('changeSettled'),
+    details: z.object({
+      type: operationTypeSchema,
+      done: z.int(),
+      failed: z.int(),
+      /** The operator's reason, where every failure has the same one. */
+      error: z.string().nullable(),
+      /** Of a change to one line. */
+      line: lineSchema.nullable(),
+    }),
+  }),
+  z.object({
+    kind: z.literal('limitsCrossed'),
+    details: z.object({
+      reached: z.int(),
+      near: z.int(),
+      line: lineSchema.extend({ spend: z.int(), monthlyLimit: z.int() }).nullable(),
+    }),
+  }),
+  z.object({
+    kind: z.literal('lowBalance'),
+    details: z.object({ accountNumber: z.string(), balance: z.int(), threshold: z.int() }),
+  }),
+  z.object({
+    kind: z.enum(['reportReady', 'reportFailed']),
+    details: z.object({ type: z.string(), periodFrom: z.string(), periodTo: z.string() }),
+  }),
   z.object({
     kind: z.literal('requestUpdate'),
-    details: z.object({ type: z.string(), status: z.string(), comment: z.string().nullable() }),
+    details: z.object({
+      type: requestTypeSchema,
+      status: requestStatusSchema,
+      comment: z.string().nullable(),
+    }),
   }),
-  // Category 'documents'.
   z.object({ kind: z.literal('documentToSign'), details: z.object({ title: z.string() }) }),
+  z.object({ kind: z.literal('chatReply'), details: z.object({ text: z.string() }) }),
 ]);
 export type Notice = z.infer<typeof noticeSchema>;
 
-export const NOTICE_TITLES: Record<Notice['kind'], Bilingual> = {
-  reportReady: { en: 'Your report is ready', uk: 'Звіт готовий' },
-  reportFailed: { en: 'A report could not be built', uk: 'Не вдалося сформувати звіт' },
-  requestUpdate: { en: 'Request update', uk: 'Оновлення заявки' },
-  documentToSign: { en: 'A document to sign', uk: 'Документ на підпис' },
-};
+export const notificationSchema = z.object({
+  id: z.int(),
+  category: notificationCategorySchema,
+  /** Null for a kind newer than the installed app, which can still lead to its subject. */
+  notice: noticeSchema.nullable().catch(null),
+  path: z.string(),
+  at: z.string(),
+  unread: z.boolean(),
+});
+export type Notification = z.infer<typeof notificationSchema>;
