@@ -1,8 +1,10 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Wallet from 'lucide-react-native/icons/wallet';
 
 import type { Destination } from '@/components/shell';
+import { useChatBadge } from '@/features/chat';
 import { useUnreadRequests } from '@/features/requests';
 
 import { useStrings } from './locales';
@@ -10,9 +12,11 @@ import { useStrings } from './locales';
 export function useTiles(): Omit<Destination, 'current'>[] {
   const t = useStrings();
   const unreadRequests = useUnreadRequests();
+  const unreadReplies = useChatBadge();
   return [
     { href: '/numbers', label: t('tiles.numbers'), icon: Smartphone },
     { href: '/accounts', label: t('tiles.accounts'), icon: Wallet },
     { href: '/requests', label: t('tiles.requests'), icon: ClipboardList, unread: unreadRequests },
+    { href: '/chat', label: t('tiles.chat'), icon: MessageCircle, unread: unreadReplies },
   ];
 }

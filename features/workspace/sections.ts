@@ -1,7 +1,10 @@
 import { usePathname } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import House from 'lucide-react-native/icons/house';
+import Inbox from 'lucide-react-native/icons/inbox';
 import ListTodo from 'lucide-react-native/icons/list-todo';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import Settings from 'lucide-react-native/icons/settings';
 import Signature from 'lucide-react-native/icons/signature';
@@ -10,6 +13,8 @@ import Wallet from 'lucide-react-native/icons/wallet';
 
 import type { Destination } from '@/components/shell';
 import { useProfile } from '@/context/session';
+import { useChatBadge } from '@/features/chat';
+import { useUnreadNotifications } from '@/features/notifications';
 import { useUnreadRequests } from '@/features/requests';
 import type { Role } from '@domain/profile';
 
@@ -25,9 +30,12 @@ export function useSections(): Section[] {
   const t = useStrings();
   const pathname = usePathname();
   const unreadRequests = useUnreadRequests();
+  const unreadNotifications = useUnreadNotifications();
+  const chat = { unread: useChatBadge(), tab: true };
 
   const settings = { label: t('sections.settings'), icon: Settings };
   const staffSettings = { ...settings, href: '/staff/settings', tab: true };
+  const inbox = { ...chat, label: t('sections.inbox'), icon: Inbox, href: '/staff/inbox' };
   const byRole: Record<Role, (Omit<Section, 'current'> & { href: string })[]> = {
     coordinator: [
       { label: t('sections.home'), icon: House, href: '/', tab: true },
@@ -41,13 +49,21 @@ export function useSections(): Section[] {
         unread: unreadRequests,
       },
       { label: t('sections.documents'), icon: Signature, href: '/documents' },
+      { ...chat, label: t('sections.chat'), icon: MessageCircle, href: '/chat' },
+      {
+        label: t('sections.notifications'),
+        icon: Bell,
+        href: '/notifications',
+        unread: unreadNotifications,
+      },
       { ...settings, href: '/settings' },
     ],
     manager: [
       { label: t('sections.queue'), icon: ListTodo, href: '/staff/queue', tab: true },
+      inbox,
       staffSettings,
     ],
-    support: [staffSettings],
+    support: [inbox, staffSettings],
   };
 
   return byRole[useProfile().role].map((section) => ({

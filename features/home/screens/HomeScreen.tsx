@@ -5,6 +5,7 @@ import { Loaded } from '@/components/status';
 import { Skeleton } from '@/components/ui';
 import { useCoordinator } from '@/context/session';
 import { useAccounts, useMonthlySpend } from '@/features/accounts';
+import { Bell } from '@/features/notifications';
 import { together } from '@/lib/data';
 
 import { Dashboard } from '../components/Dashboard';
@@ -15,7 +16,7 @@ export function HomeScreen(): ReactNode {
   const { company } = useCoordinator();
   const overview = together({ accounts: useAccounts(), months: useMonthlySpend() });
   return (
-    <Screen title={company.name} titleAlign="start" width="full">
+    <Screen title={company.name} titleAlign="start" actions={<Bell />} width="full">
       <Loaded from={overview} skeleton={skeleton}>
         {(data) => <Dashboard {...data} />}
       </Loaded>

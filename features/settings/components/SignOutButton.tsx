@@ -1,8 +1,9 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import { type ReactNode, useState } from 'react';
 
-import { Button, Sheet, Text } from '@/components/ui';
+import { Button, Notice, Sheet, Text } from '@/components/ui';
 import { signOut } from '@/context/session';
+import { discardAllUnsent, useUnsent } from '@/features/chat';
 import { useCommonStrings } from '@/lib/i18n';
 
 import { useStrings } from '../locales';
@@ -10,6 +11,7 @@ import { useStrings } from '../locales';
 export function SignOutButton(): ReactNode {
   const t = useStrings();
   const common = useCommonStrings();
+  const unsent = useUnsent().length;
   const [asking, setAsking] = useState(false);
   const close = (): void => setAsking(false);
   return (
@@ -26,11 +28,16 @@ export function SignOutButton(): ReactNode {
           onClose={close}
           footer={
             <>
-              <Button label={t('signOut')} onPress={() => void signOut()} />
+              <Button
+                variant={unsent > 0 ? 'danger' : 'primary'}
+                label={t('signOut')}
+                onPress={() => void discardAllUnsent().finally(signOut)}
+              />
               <Button variant="quiet" label={common('cancel')} onPress={close} />
             </>
           }
         >
+          {unsent > 0 && <Notice tone="warning" text={t('unsent', { count: unsent })} />}
           <Text color="muted">{t('signOutEffect')}</Text>
         </Sheet>
       )}

@@ -5,6 +5,7 @@ import { RadioRow } from '@/components/form';
 import { Screen } from '@/components/shell';
 import { Columns, CopyFact, Fact, ListCard, Section, Text } from '@/components/ui';
 import { useProfile } from '@/context/session';
+import { CategorySwitches } from '@/features/notifications';
 import { chooseLanguage, useCommonStrings, useFormat } from '@/lib/i18n';
 import { LANGUAGE_NAMES, languageSchema } from '@domain/language';
 import type { Coordinator } from '@domain/profile';
@@ -53,6 +54,7 @@ export function SettingsScreen(): ReactNode {
           {coordinator && <CompanySection company={coordinator.company} />}
         </>
         <>
+          {coordinator && <CategorySwitches />}
           <Section title={common('language')}>
             <ListCard role="radiogroup" aria-label={common('language')}>
               {languageSchema.options.map((language) => (

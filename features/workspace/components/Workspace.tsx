@@ -7,6 +7,7 @@ import { useProfile } from '@/context/session';
 import { useAccounts } from '@/features/accounts';
 import { RequireRole } from '@/features/auth';
 import { useCatalogue } from '@/features/catalogue';
+import { UnsentMessageSender } from '@/features/chat';
 import { useLines } from '@/features/lines';
 
 import { useStrings } from '../locales';
@@ -40,7 +41,12 @@ function BackgroundWork(): ReactNode {
   return null;
 }
 
-const frame = <Frame tabBar={<SectionTabs />} sideRail={<SectionRail />} />;
+const frame = (
+  <>
+    <UnsentMessageSender />
+    <Frame tabBar={<SectionTabs />} sideRail={<SectionRail />} />
+  </>
+);
 
 export function CoordinatorWorkspace(): ReactNode {
   return (
