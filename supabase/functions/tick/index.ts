@@ -3,9 +3,17 @@ import { removeStrayUploads } from './stray-uploads.ts';
 import { callDatabase } from '../_shared/database.ts';
 import { requireSecret } from '../_shared/http/caller.ts';
 import { serve } from '../_shared/http/serve.ts';
+import {
+  restartStalledReports,
+  runMonthlyReports,
+  sweepReportFolders,
+} from '../_shared/reports/dispatch.ts';
 
 /** All timed work. Each job is safe to run twice, or twice at once. */
 const JOBS: Record<string, () => Promise<unknown>> = {
+  stalledReports: restartStalledReports,
+  monthlyReports: runMonthlyReports,
+  reportFolders: sweepReportFolders,
   oldWriteResults: () => callDatabase('forget_old_writes'),
   strayUploads: removeStrayUploads,
   oldNotifications: () => callDatabase('forget_old_notifications'),

@@ -1,0 +1,91 @@
+import { Canvas, MARGIN } from './canvas.ts';
+import type { Typefaces } from './typeface.ts';
+import { BRAND } from '../heading.ts';
+import type { Ink } from '../palette.ts';
+
+const TOP = 58;
+const BOTTOM = 44;
+export const SECTION_HEIGHT = 34;
+
+// The SIM with three signal bars, on the app's 64 × 74 grid.
+const SIM: [number, number][] = [
+  [0, 0],
+  [43, 0],
+  [64, 21],
+  [64, 74],
+  [0, 74],
+];
+const BAR_HEIGHTS = [17, 28, 39];
+
+/** The mark and the name, `height` tall, at the left margin. */
+export function drawLogo(
+  page: Canvas,
+  faces: Typefaces,
+  { y, height, onNavy }: { y: number; height: number; onNavy: boolean },
+): void {
+  const unit = height / 74;
+  const [ink, ground]: [Ink, Ink] = onNavy ? ['white', 'navy'] : ['navy', 'white'];
+  const corners = SIM.map(([x, down]): [number, number] => [MARGIN + x * unit, y + down * unit]);
+  page.polygon(corners, ink, 7 * unit);
+  BAR_HEIGHTS.forEach((tall, index) => {
+    const x = MARGIN + (12 + 16 * index) * unit;
+    const bar = { x, y: y + (62 - tall) * unit, width: 8 * unit, height: tall * unit };
+    page.box(bar, index === 2 ? 'accent' : ground, 4 * unit);
+  });
+  const style = { face: faces.bold, size: height * 0.66, ink };
+  page.line(BRAND, MARGIN + height * 1.25, y + height * 0.75, style);
+}
+
+/** A document's pages, and how far down the last one is filled. */
+export class Pages {
+  /** The first page is portrait, and draws its own top. */
+  page = new Canvas(false);
+  readonly all = [this.page];
+  y = 0;
+
+  constructor(
+    readonly faces: Typefaces,
+    private readonly runningTitle: string,
+  ) {}
+
+  fits(height: number): boolean {
+    return this.y + height <= this.page.height - BOTTOM;
+  }
+
+  turn(landscape = this.page.landscape): void {
+    const page = new Canvas(landscape);
+    drawLogo(page, this.faces, { y: 26, height: 15, onNavy: false });
+    page.line(this.runningTitle, page.width - MARGIN, 37, {
+      face: this.faces.text,
+      size: 7.5,
+      ink: 'muted',
+      right: true,
+      within: page.measure - 80,
+    });
+    this.all.push(page);
+    this.page = page;
+    this.y = TOP;
+  }
+
+  /** Moves on to a new page unless this one has `height` left. */
+  reserve(height: number, landscape = this.page.landscape): void {
+    if (landscape !== this.page.landscape || !this.fits(height)) this.turn(landscape);
+  }
+
+  section(name: string): void {
+    this.y += this.y === TOP ? SECTION_HEIGHT / 2 : SECTION_HEIGHT;
+    this.page.line(name, MARGIN, this.y - 8, { face: this.faces.bold, size: 11, ink: 'accent' });
+  }
+
+  /** Drawn last, when the number of pages is known. */
+  footers(note: string, pageName: (number: number, count: number) => string): void {
+    const style = { face: this.faces.text, size: 7, ink: 'muted' } as const;
+    this.all.forEach((page, index) => {
+      const y = page.height - 24;
+      page.rule(y - 12);
+      const name = pageName(index + 1, this.all.length);
+      const taken = page.line(name, page.width - MARGIN, y, { ...style, right: true });
+      page.line(note, MARGIN, y, { ...style, within: page.measure - taken - 16 });
+    });
+  }
+}

@@ -1,0 +1,91 @@
+import { callDatabase } from '../database.ts';
+import { contentOf } from './content.ts';
+import { BuildFailure } from './failure.ts';
+import { load, store, sweep } from './folder.ts';
+import { type Place, progressAt, readBatch, START } from './reader.ts';
+import type { Scope } from './scope.ts';
+import type { Writer, WriterSetup } from './writer.ts';
+import { FILE_TYPES } from '../domain/file-types.ts';
+import type { Report, ReportFormat } from '../domain/report.ts';
+
+interface Checkpoint {
+  place: Place;
+  files: Report['files'];
+  draft?: unknown;
+}
+
+/** A row of private.report_jobs, leased for one step. */
+export interface Job {
+  id: string;
+  report_id: string;
+  lease: string;
+  scope: Scope;
+  pace: number;
+  checkpoint: Checkpoint | null;
+}
+
+// Loaded on demand, since a step pays for its imports out of its CPU time.
+const WRITERS: Record<ReportFormat, (setup: WriterSetup) => Promise<Writer>> = {
+  pdf: async (setup) => (await import('./pdf/writer.ts')).openPdf(setup),
+  xlsx: async (setup) => (await import('./xlsx/writer.ts')).openXlsx(setup),
+};
+
+export const leaseStep = (reportId: string): Promise<Job | null> =>
+  callDatabase('lease_report_step', { p_report_id: reportId });
+
+async function work({ id, lease, scope, pace, checkpoint }: Job): Promise<object> {
+  // Named by the lease, so that a step which has lost its own never overwrites another's work.
+  async function put(extension: string, bytes: Uint8Array, type: string): Promise<string> {
+    const path = `${id}/${lease}.${extension}`;
+    await store(path, bytes, type);
+    return path;
+  }
+
+  const content = await contentOf(scope);
+  const writer = await WRITERS[scope.format]({
+    scope,
+    content,
+    pace,
+    draft: checkpoint?.draft,
+    pieces: { put: (bytes) => put('piece', bytes, 'application/octet-stream'), get: load },
+  });
+
+  let place = checkpoint?.place ?? START;
+  for (let table; (table = content.tables[place.table]);) {
+    const { rowsDone, rowCount } = progressAt(place, content.tables);
+    // With no rows left it reads on, or the last part would hold only a total.
+    if (writer.isFull() && rowsDone !== rowCount) break;
+    const read = await readBatch(table, place, writer.batchRows);
+    writer.add(read.batch);
+    place = read.place;
+  }
+
+  const files = checkpoint?.files ?? [];
+  const last = place.table === content.tables.length;
+  const progress = progressAt(place, content.tables);
+  const written = await writer.close({ number: files.length + 1, last });
+  if ('draft' in written) return { ...progress, checkpoint: { place, files, ...written } };
+
+  const path = await put(scope.format, written.file, FILE_TYPES[scope.format].mimeType);
+  files.push({ path, size: written.file.length });
+  return last ? { ...progress, files } : { ...progress, checkpoint: { place, files } };
+}
+
+/** Does a leased step and saves it. True if there is a next one to start. */
+export async function takeStep(job: Job): Promise<boolean> {
+  const leased = { p_report_id: job.report_id, p_lease: job.lease };
+  try {
+    const saved = await callDatabase<Pick<Report, 'state'> | null>('save_report_step', {
+      ...leased,
+      p_outcome: await work(job),
+    });
+    if (saved?.state === 'building') return true;
+  } catch (error) {
+    console.error(`Report ${job.report_id}`, error);
+    const { code, hopeless } =
+      error instanceof BuildFailure ? error : new BuildFailure('report_broken', error);
+    await callDatabase('fail_report_step', { ...leased, p_error: code, p_hopeless: hopeless });
+  }
+  await sweep(job.id);
+  return false;
+}

@@ -1,0 +1,117 @@
+import { Buffer } from 'node:buffer';
+
+import { deflateStretch, type Digest, NO_TEXT, zip } from './archive.ts';
+import { rowsXml } from './rows.ts';
+import { dataSheetEnd, dataSheetStart, summarySheet } from './sheets.ts';
+import { sheetPath, workbookFiles } from './workbook.ts';
+import { FILE_WORDS, headingOf, type Part } from '../heading.ts';
+import type { Batch } from '../reader.ts';
+import { sumOf } from '../scope.ts';
+import type { Writer, WriterSetup } from '../writer.ts';
+
+const BATCH_ROWS = 5000;
+/** A step's work is measured in XML, since rows differ in length. This is about 25,000 charges. */
+const STEP_BYTES = 18_000_000;
+const STEP_MS = 10_000;
+const PART_ROWS = 500_000;
+/** A part is held in memory twice over while it is zipped, and once more as it is uploaded. */
+const PART_BYTES = 24_000_000;
+
+/** The part that is being written, as it is kept between steps. */
+interface Draft {
+  /** The sheets that it has so far, by the index of their table. */
+  sheets: Record<number, { rowCount: number; digest: Digest }>;
+  /** Each step's stored piece, and the sheet and length of each stretch in it. */
+  pieces: { name: string; stretches: [table: number, length: number][] }[];
+}
+
+interface Stretch {
+  table: number;
+  bytes: Uint8Array;
+}
+
+export function openXlsx({ scope, content, pace, pieces, ...setup }: WriterSetup): Writer {
+  const { language } = scope;
+  const draft = (setup.draft ?? { sheets: {}, pieces: [] }) as Draft;
+  const startedAt = performance.now();
+  const fresh: Stretch[] = [];
+  let stepBytes = 0;
+  let partBytes = sumOf(
+    draft.pieces.flatMap((piece) => piece.stretches),
+    ([, length]) => length,
+  );
+
+  const isPartFull = (): boolean =>
+    partBytes >= PART_BYTES * pace ||
+    sumOf(Object.values(draft.sheets), (sheet) => sheet.rowCount) >= PART_ROWS * pace;
+
+  function add({ table, rows }: Batch): void {
+    const index = content.tables.indexOf(table);
+    const start = index in draft.sheets ? '' : dataSheetStart(table, language);
+    const sheet = (draft.sheets[index] ??= { rowCount: 0, digest: { ...NO_TEXT } });
+    const kinds = table.columns.map((column) => column.kind);
+    const xml = start + rowsXml(kinds, rows, sheet.rowCount + 2);
+    if (!xml) return;
+
+    const bytes = deflateStretch(sheet.digest, xml);
+    fresh.push({ table: index, bytes });
+    sheet.rowCount += rows.length;
+    stepBytes += xml.length;
+    partBytes += bytes.length;
+  }
+
+  async function storedStretches(): Promise<Stretch[]> {
+    const stored: Stretch[] = [];
+    for (const { name, stretches } of draft.pieces) {
+      const piece = await pieces.get(name);
+      let offset = 0;
+      for (const [table, length] of stretches) {
+        stored.push({ table, bytes: piece.subarray(offset, (offset += length)) });
+      }
+    }
+    return stored;
+  }
+
+  function assemble(stretches: Stretch[], part: Part): Uint8Array {
+    const sheets = content.tables.flatMap((table, index) => {
+      const sheet = draft.sheets[index];
+      if (!sheet) return [];
+      return {
+        ...sheet,
+        name: table.name[language],
+        columnCount: table.columns.length,
+        stretches: stretches.filter((it) => it.table === index).map((it) => it.bytes),
+        text: dataSheetEnd(table, sheet.rowCount),
+      };
+    });
+    const files = {
+      ...workbookFiles(FILE_WORDS.summary[language], sheets),
+      [sheetPath(0)]: summarySheet(headingOf(scope, content), part, sheets, language),
+    };
+    return zip([
+      ...Object.entries(files).map(([path, text]) => ({ path, text })),
+      ...sheets.map((sheet, index) => ({ ...sheet, path: sheetPath(index + 1) })),
+    ]);
+  }
+
+  return {
+    batchRows: Math.ceil(BATCH_ROWS * pace),
+    add,
+    isFull: () =>
+      isPartFull() || stepBytes >= STEP_BYTES * pace || performance.now() - startedAt > STEP_MS,
+
+    async close(part) {
+      // A step either writes rows or gathers stored ones, so that it never holds both in memory.
+      if ((part.last || isPartFull()) && (fresh.length === 0 || draft.pieces.length === 0)) {
+        return { file: assemble([...(await storedStretches()), ...fresh], part) };
+      }
+      if (fresh.length > 0) {
+        draft.pieces.push({
+          name: await pieces.put(Buffer.concat(fresh.map(({ bytes }) => bytes))),
+          stretches: fresh.map(({ table, bytes }) => [table, bytes.length]),
+        });
+      }
+      return { draft };
+    },
+  };
+}
