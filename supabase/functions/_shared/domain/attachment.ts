@@ -53,6 +53,11 @@ export const uploadSchema = z.object({
 });
 export type Upload = z.infer<typeof uploadSchema>;
 
-/** An upload that the server has checked. */
-export const attachmentSchema = uploadSchema.extend({ mimeType: z.string(), size: z.int() });
+/** A stored file that the server has checked. */
+export const attachmentSchema = z.object({
+  path: z.string(),
+  name: z.string(),
+  mimeType: z.string(),
+  size: z.int(),
+});
 export type Attachment = z.infer<typeof attachmentSchema>;
