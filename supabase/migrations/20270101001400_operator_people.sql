@@ -31,7 +31,7 @@ begin
   v_user := coalesce(known.user_id, p_user_id);
   if v_user is null then
     return jsonb_build_object(
-      'id', null, 'strayUserId', (select id from auth.users where email = v_email limit 1)
+      'id', null, 'strayUserId', (select id from auth.users where lower(email) = v_email limit 1)
     );
   elsif v_company is null then
     insert into public.staff (user_id, email, full_name, role)
@@ -50,6 +50,9 @@ begin
     returning id into v_id;
   end if;
   return jsonb_build_object('id', v_id, 'strayUserId', null);
+exception when foreign_key_violation then
+  -- A rival request has taken the new user for a stray and deleted it.
+  perform private.refuse(409, 'registration_in_progress');
 end $$;
 
 -- Access ends with this call. It names the Auth users still to delete, so a retry finishes the job.
@@ -72,3 +75,24 @@ begin
     where email = p_email and revoked_at is not null and user_id is not null
   ));
 end $$;
+
+-- Coordinators see their manager's name, and must not keep one who has left or changed role.
+create function private.update_managed_companies() returns trigger
+language plpgsql set search_path = '' as $$
+declare
+  v_companies uuid[] := array(
+    select id from public.companies where manager_id = new.id order by ref for no key update
+  );
+begin
+  if new.revoked_at is not null or new.role <> 'manager' then
+    update public.companies set manager_id = null where id = any (v_companies);
+  end if;
+  perform private.next_revision(id, 'company') from unnest(v_companies) id;
+  return null;
+end $$;
+
+create trigger update_companies after update on public.staff
+for each row when (
+  (old.full_name, old.role, old.revoked_at) is distinct from (new.full_name, new.role, new.revoked_at)
+)
+execute function private.update_managed_companies();

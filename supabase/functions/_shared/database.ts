@@ -21,6 +21,7 @@ export async function callDatabase<Result = unknown>(
   args: Record<string, unknown> = {},
 ): Promise<Result> {
   const { data, error } = await serviceClient.rpc(name, args);
-  if (error) throw refusalFromDatabase(error) ?? new Error(`${name}: ${error.message}`);
+  if (error)
+    throw refusalFromDatabase(error) ?? new Error(`${name}: ${error.message}`, { cause: error });
   return data as Result;
 }

@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import { register, revoke } from './people.ts';
 import { callDatabase } from '../_shared/database.ts';
 import type {
@@ -10,15 +12,34 @@ type Handlers = {
   [Name in EndpointName]: (input: CheckedInput<Name>) => Promise<EndpointOutput<Name>>;
 };
 
+// A unique key, an exclusion constraint and a deadlock.
+const collisionSchema = z.object({
+  cause: z.object({ code: z.enum(['23505', '23P01', '40P01']) }),
+});
+
+/**
+ * Feeds of different companies run side by side, so two can claim one ref or number at once. The
+ * loser has stored nothing. Run again, it sees the winner's rows and names its own bad one.
+ */
+function feed<Outcome>(sqlFunction: string): (input: { rows: object[] }) => Promise<Outcome> {
+  return ({ rows }) => {
+    const store = (): Promise<Outcome> => callDatabase(sqlFunction, { p_rows: rows });
+    return store().catch((error: unknown) => {
+      if (!collisionSchema.safeParse(error).success) throw error;
+      return store();
+    });
+  };
+}
+
 export const HANDLERS: Handlers = {
-  feedTariffs: ({ rows }) => callDatabase('feed_tariffs', { p_rows: rows }),
-  feedServices: ({ rows }) => callDatabase('feed_services', { p_rows: rows }),
-  feedCompanies: ({ rows }) => callDatabase('feed_companies', { p_rows: rows }),
-  feedAccounts: ({ rows }) => callDatabase('feed_accounts', { p_rows: rows }),
-  feedLines: ({ rows }) => callDatabase('feed_lines', { p_rows: rows }),
-  feedTransactions: ({ rows }) => callDatabase('feed_transactions', { p_rows: rows }),
-  feedOffers: ({ rows }) => callDatabase('feed_offers', { p_rows: rows }),
-  feedGoldenNumbers: ({ rows }) => callDatabase('feed_golden_numbers', { p_rows: rows }),
+  feedTariffs: feed('feed_tariffs'),
+  feedServices: feed('feed_services'),
+  feedCompanies: feed('feed_companies'),
+  feedAccounts: feed('feed_accounts'),
+  feedLines: feed('feed_lines'),
+  feedTransactions: feed('feed_transactions'),
+  feedOffers: feed('feed_offers'),
+  feedGoldenNumbers: feed('feed_golden_numbers'),
   registerCoordinator: (person) => register({ ...person, role: 'coordinator' }),
   revokeCoordinator: ({ email }) => revoke(email, 'coordinator'),
   registerStaff: register,

@@ -21,13 +21,18 @@ export async function register(person: {
   email: string;
   role: Role;
 }): Promise<{ id: string; created: boolean }> {
-  const known = await callDatabase<Registration>('register_person', { p_person: person });
+  const lookUp = (): Promise<Registration> => callDatabase('register_person', { p_person: person });
+  const known = await lookUp();
   if (known.id) return { id: known.id, created: false };
 
   // Whoever made that user may still hold a session for it, so it is never adopted.
   if (known.strayUserId) await deleteUser(known.strayUserId);
   const { data, error } = await admin.createUser({ email: person.email, email_confirm: true });
-  if (error) throw error.status === 422 ? new Refusal(409, 'email_in_use') : error;
+  if (error) {
+    const rival = await lookUp();
+    const overtaken = error.status === 422 || rival.id || rival.strayUserId;
+    throw overtaken ? new Refusal(409, 'registration_in_progress') : error;
+  }
 
   const { id } = await callDatabase<{ id: string }>('register_person', {
     p_person: person,

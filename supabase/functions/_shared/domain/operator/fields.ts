@@ -19,6 +19,7 @@ export const pastInstantField = z.iso
     error: 'Expected a time with its zone, as 2026-03-31T21:00:00Z',
     abort: true,
   })
+  .refine((at) => !/[+-](1[5-9]|2\d):\d\d$/.test(at), 'No zone has this offset')
   .refine((at) => at >= '1990', 'Is before 1990')
   .refine((at) => Date.parse(at) <= Date.now() + CLOCK_SKEW_MS, 'Is in the future');
 
