@@ -25,9 +25,11 @@ export function createOperatorClient(projectUrl: string, secret: string): Operat
       method,
       headers: { Authorization: `Bearer ${secret}`, 'Content-Type': 'application/json' },
       body: method === 'POST' ? JSON.stringify(input) : undefined,
+    }).catch((error: Error) => {
+      throw new Refusal(0, 'unreachable', { cause: error.cause });
     });
     const body: unknown = await response.json().catch(() => null);
-    if (response.ok) return output.parse(body) as EndpointOutput<Name>;
+    if (response.ok && body) return output.parse(body) as EndpointOutput<Name>;
     const error = refusalBodySchema.safeParse(body).data?.error;
     throw new Refusal(response.status, error?.code ?? 'server_error', error?.details);
   };
