@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 
 import { BarAction } from '@/components/shell';
+import { ImportAction } from '@/features/import';
 import { useLayout } from '@/lib/layout';
 
 import { useStrings } from '../locales';
@@ -20,6 +21,7 @@ export function HeaderActions({ lineIds, selecting, onSelecting }: HeaderActions
   const { wide } = useLayout();
   return (
     <>
+      <ImportAction />
       {!wide && (
         <BarAction
           icon={selecting ? X : ListChecks}

@@ -1,0 +1,2 @@
+export { ImportAction } from './components/ImportAction';
+export { ImportScreen } from './screens/ImportScreen';
