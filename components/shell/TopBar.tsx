@@ -27,17 +27,19 @@ export interface HeaderProps {
   titleAlign?: 'centre' | 'start' | 'none';
 }
 
-function BackButton({ fallback, onBack }: { fallback: Href; onBack?: () => void }): ReactNode {
-  const t = useCommonStrings();
-  const { wide } = useLayout();
+export function useGoBack(fallback: Href): () => void {
   const navigation = useNavigation();
-
-  function goBack(): void {
+  return () => {
     const stack = navigation.getState();
     if (stack?.type === 'stack' && stack.index > 0) router.back();
     else router.replace(fallback);
-  }
+  };
+}
 
+function BackButton({ fallback, onBack }: { fallback: Href; onBack?: () => void }): ReactNode {
+  const t = useCommonStrings();
+  const { wide } = useLayout();
+  const goBack = useGoBack(fallback);
   return (
     <IconButton
       icon={ChevronLeft}

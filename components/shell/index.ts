@@ -8,4 +8,4 @@ export { SectionStack } from './SectionStack';
 export { SideRail } from './SideRail';
 export { TabBar } from './TabBar';
 export { ToastHost } from './ToastHost';
-export { BarAction, TopBar } from './TopBar';
+export { BarAction, TopBar, useGoBack } from './TopBar';

@@ -1,4 +1,5 @@
 export { ConfirmSheet } from './ConfirmSheet';
+export { Countdown } from './Countdown';
 export { Loaded } from './Loaded';
 export { ShowMore } from './ShowMore';
 export { SlowNotice } from './SlowNotice';

@@ -5,6 +5,7 @@ export { Chip, ChipChoice, ChipStrip } from './Chip';
 export { Columns } from './Columns';
 export { EmptyState } from './EmptyState';
 export { CopyFact, Fact } from './Fact';
+export { Grid } from './Grid';
 export { type Glyph, Icon } from './Icon';
 export { IconButton } from './IconButton';
 export { ListRow, type ListRowProps } from './ListRow';

@@ -1,9 +1,13 @@
 import { changesDemo } from './changes';
 import { chatDemo } from './chat';
+import { esimDemo } from './esim';
 import type { DemoPart } from './part';
+import { salesDemo } from './sales';
 
 /** Loaded in this order, each once under its name. */
 export const DEMO_PARTS: Record<string, DemoPart> = {
   changes: changesDemo,
+  sales: salesDemo,
+  esim: esimDemo,
   chat: chatDemo,
 };

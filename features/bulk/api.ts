@@ -1,14 +1,9 @@
 import { z } from 'zod';
 
-import { resultSchema } from '@/features/line-editors';
+import { operatorEditSchema, resultSchema } from '@/features/line-editors';
 import { rpc } from '@/lib/backend/calls';
 import { type Page, pageSchema } from '@/lib/data';
-import {
-  changePreviewSchema,
-  changeSchema,
-  type OperationState,
-  operationStateSchema,
-} from '@domain/change';
+import { changePreviewSchema, type OperationState, operationStateSchema } from '@domain/change';
 import { changeKindSchema } from '@domain/line-facts';
 
 const requestSchema = z.object({
@@ -16,8 +11,8 @@ const requestSchema = z.object({
   at: z.string(),
   author: z.string(),
   fileName: z.string().nullable(),
-  /** Null for a kind that has a flow of its own, such as an import or an offer. */
-  change: changeSchema.nullable(),
+  /** Null for a kind that has a flow of its own, such as an import or an eSIM. */
+  change: operatorEditSchema.nullable(),
   skipped: changePreviewSchema.shape.skipped,
 });
 export type BatchRequest = z.infer<typeof requestSchema>;

@@ -1,3 +1,4 @@
+import BadgePercent from 'lucide-react-native/icons/badge-percent';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Smartphone from 'lucide-react-native/icons/smartphone';
@@ -16,6 +17,7 @@ export function useTiles(): Omit<Destination, 'current'>[] {
   return [
     { href: '/numbers', label: t('tiles.numbers'), icon: Smartphone },
     { href: '/accounts', label: t('tiles.accounts'), icon: Wallet },
+    { href: '/offers', label: t('tiles.offers'), icon: BadgePercent },
     { href: '/requests', label: t('tiles.requests'), icon: ClipboardList, unread: unreadRequests },
     { href: '/chat', label: t('tiles.chat'), icon: MessageCircle, unread: unreadReplies },
   ];

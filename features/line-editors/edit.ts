@@ -1,11 +1,20 @@
 import groupBy from 'lodash/groupBy';
+import { z } from 'zod';
 
 import { type LineBook, previewChange, requestChange, saveNotes } from '@/features/lines';
-import { type Change, type ChangeOutcome, type ChangePreview, FREE } from '@domain/change';
+import { type ChangeOutcome, type ChangePreview, changeSchema, FREE } from '@domain/change';
+import { bilingualSchema } from '@domain/language';
 import type { Notes } from '@domain/notes';
 
+/** An offer carries its title, which is only for showing. */
+export const operatorEditSchema = z.discriminatedUnion('type', [
+  ...changeSchema.options,
+  z.object({ type: z.literal('offer'), offerId: z.string(), title: bilingualSchema }),
+]);
+
 /** What an editor makes: a change for the operator to carry out, or the company's own notes. */
-export type Edit = Change | { type: 'notes'; notes: Notes; seen?: Notes };
+export type Edit =
+  z.infer<typeof operatorEditSchema> | { type: 'notes'; notes: Notes; seen?: Notes };
 
 /** An edit with the lines and the price that its author agrees to. */
 export interface Proposal extends ChangePreview {

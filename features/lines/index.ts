@@ -1,5 +1,6 @@
 export { previewChange, refuseIfSkipped, requestChange, saveNotes } from './api';
 export { ChangeFacts } from './components/ChangeFacts';
+export { BackToLine, LineFlow, LineStep } from './components/LineFlow';
 export { PriceSummary } from './components/PriceSummary';
 export { OperationBadge, STATE_TONES, STATUS_TONES, StatusBadge } from './components/StatusBadge';
 export { isOverLimit, isUnused } from './flags';

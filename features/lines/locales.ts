@@ -4,6 +4,8 @@ export const useStrings = defineStrings('lines', {
   en: {
     monthlyDifference: 'Monthly difference',
     oneTimeFee: 'One-time fee',
+    backToLine: 'Back to the number',
+    notFoundHint: 'The number has been closed, or is not your company’s.',
     errors: {
       change_in_progress: 'A change is already in progress',
       line_active: 'The number is already active',
@@ -24,6 +26,8 @@ export const useStrings = defineStrings('lines', {
   uk: {
     monthlyDifference: 'Різниця на місяць',
     oneTimeFee: 'Разова плата',
+    backToLine: 'Повернутися до номера',
+    notFoundHint: 'Номер закрито, або він не належить вашій компанії.',
     errors: {
       change_in_progress: 'Зміна вже виконується',
       line_active: 'Номер уже активний',

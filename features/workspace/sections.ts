@@ -1,4 +1,5 @@
 import { usePathname } from 'expo-router';
+import BadgePercent from 'lucide-react-native/icons/badge-percent';
 import Bell from 'lucide-react-native/icons/bell';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import House from 'lucide-react-native/icons/house';
@@ -42,6 +43,7 @@ export function useSections(): Section[] {
       { label: t('sections.numbers'), icon: Smartphone, href: '/numbers', tab: true },
       { label: t('sections.accounts'), icon: Wallet, href: '/accounts' },
       { label: t('sections.activity'), icon: RotateCcwClock, href: '/activity' },
+      { label: t('sections.offers'), icon: BadgePercent, href: '/offers' },
       {
         label: t('sections.requests'),
         icon: ClipboardList,

@@ -23,6 +23,9 @@ begin
     'change', case
       when batch.kind in ('tariff', 'service', 'block', 'forwarding', 'suspend', 'resume')
       then batch.request
+      when batch.kind = 'offer' then batch.request || jsonb_build_object('title', (
+        select payload #> '{offer,title}' from public.operations where batch_id = batch.id limit 1
+      ))
     end
   );
 end $$;

@@ -3,15 +3,14 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
 
 import { TaskButton } from '@/components/status';
-import { ReviewSheet, useEditFlow } from '@/features/line-editors';
-import type { Change } from '@domain/change';
+import { type Edit, ReviewSheet, useEditFlow } from '@/features/line-editors';
 
 import { useStrings } from '../locales';
 import type { Batch } from '../store';
 import { Reach } from './Reach';
 
 /** Asks for the same change again, at today's prices, as a new batch of the lines that failed. */
-export function RetryFailed({ batch, change }: { batch: Batch; change: Change }): ReactNode {
+export function RetryFailed({ batch, change }: { batch: Batch; change: Edit }): ReactNode {
   const t = useStrings();
   const lineIds = batch.progress.retryLineIds;
   const flow = useEditFlow({

@@ -5,6 +5,7 @@ import { Loaded } from '@/components/status';
 import { EmptyState, Skeleton, SkeletonRows } from '@/components/ui';
 import { type EditorKind, LineEditor } from '@/features/line-editors';
 import { isOverLimit } from '@/features/lines';
+import { LineOffers } from '@/features/offers';
 import type { Loadable } from '@/lib/data';
 
 import { useStrings } from '../locales';
@@ -36,6 +37,7 @@ function Sections({ sheet, onSheet, ...open }: OpenLine & SheetState): ReactNode
       <MonthSpend {...open} />
       {isOverLimit(line) && <OverLimit {...open} />}
       <ManageSection {...open} onEdit={onSheet} />
+      <LineOffers line={line} />
       <Allowances {...open} />
       <RecentMonths {...open} />
       <DetailsSection {...open} onEdit={onSheet} />

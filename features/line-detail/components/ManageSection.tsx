@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { Notice, Section } from '@/components/ui';
+import { useEsimEntry } from '@/features/esim';
+import { useGoldenEntry } from '@/features/golden';
 import { EDITOR_ICONS, type EditorKind, useEditorName } from '@/features/line-editors';
 
 import { useStrings } from '../locales';
@@ -35,6 +37,8 @@ export function ManageSection({ line, catalogue, onEdit }: ManageSectionProps): 
             onPress={() => onEdit(type)}
           />
         ))}
+        <ActionRow line={line} type="esim" {...useEsimEntry(line)} />
+        <ActionRow line={line} type="golden" {...useGoldenEntry(line)} />
       </RowGroup>
     </Section>
   );

@@ -74,6 +74,8 @@ export function EditSummary({ edit, catalogue, line }: EditSummaryProps): ReactN
         return factRows({ status: 'suspended', reason: edit.reason });
       case 'resume':
         return factRows({ status: 'active' });
+      case 'offer':
+        return factRows({ offer: { id: edit.offerId, title: edit.title } });
       case 'notes':
         return factRows(edit.notes);
     }

@@ -3,7 +3,7 @@ import { z } from 'zod';
 export const EID_LENGTH = 32;
 
 /** Devices show an EID in groups, and copy it with the gaps. */
-export function bareEid(text: string): string {
+function bareEid(text: string): string {
   return text.replace(/[\s\p{Cf}\p{Pd}]/gu, '').replace(/^EID:?/i, '');
 }
 

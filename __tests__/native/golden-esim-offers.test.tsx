@@ -1,0 +1,54 @@
+import { screen } from '@testing-library/react-native';
+
+import { createCompany, settlePending } from '@/dev/fixtures/company';
+import { EID } from '@/dev/fixtures/esim';
+import { createGoldenNumbers, createOffer, withdrawGoldenNumbers } from '@/dev/fixtures/sales';
+import { formatPhone } from '@domain/phone';
+
+import { fill, launch, press } from '../support/native';
+
+afterAll(withdrawGoldenNumbers);
+
+const sees = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
+
+test('a line gets a golden number and then an eSIM code', async () => {
+  const company = await createCompany();
+  const [msisdn] = await createGoldenNumbers();
+  await launch(`/numbers/${company.lines[0].id}`, company.email);
+
+  await press(/Change to golden number/, 'link');
+  await fill('Digit pattern', msisdn);
+  await press(new RegExp(`\\${formatPhone(msisdn)}`));
+  await sees('Reserved for you');
+  await press('Confirm');
+  await sees('Old number');
+  await settlePending(company);
+  await sees('The number has changed');
+  await press('Back to the number');
+
+  await press(/Switch to eSIM/, 'link');
+  await fill('EID', EID.slice(1));
+  await press('Continue');
+  await sees('The EID must be exactly 32 digits');
+  await fill('EID', EID);
+  await press('Continue');
+  await press('Confirm and issue code');
+  await sees('The operator is preparing the code');
+  await settlePending(company);
+  await sees(/^LPA:1\$/);
+  expect(screen.getByRole('img', { name: 'QR code of the eSIM' })).toBeOnTheScreen();
+});
+
+test('an offer is activated on the chosen lines', async () => {
+  const company = await createCompany({ lines: [{ label: 'Courier' }, { label: 'Driver' }] });
+  await createOffer(company, 'discount');
+  await launch('/offers', company.email);
+  await press('Activate', 'link');
+  await press(/Driver/, 'checkbox');
+  await press('Continue with 1 number');
+  await sees(/−22\.50/);
+  await press('Confirm');
+  await sees('0 of 1 done');
+  expect(await settlePending(company)).toMatchObject([{ lineRef: company.lines[1].row.ref }]);
+  await sees('1 of 1 done');
+});

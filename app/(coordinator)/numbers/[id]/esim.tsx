@@ -1,0 +1,1 @@
+export { EsimScreen as default } from '@/features/esim';

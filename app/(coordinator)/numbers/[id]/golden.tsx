@@ -1,0 +1,1 @@
+export { GoldenScreen as default } from '@/features/golden';

@@ -1,0 +1,1 @@
+export { ActivateOfferScreen as default } from '@/features/offers';

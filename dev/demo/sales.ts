@@ -1,0 +1,35 @@
+import { changePreviewSchema, FREE } from '@domain/change';
+
+import { operator } from '../backend/operator';
+import { sampleGoldenNumbers, sampleOffers } from '../sample/sales';
+import { DEMO_COMPANIES } from './cast';
+import type { DemoPart } from './part';
+
+/** Golden numbers and offers on sale, and a few lines that have taken one. */
+export const salesDemo: DemoPart = {
+  async load({ as, settle }) {
+    const { large, small } = DEMO_COMPANIES;
+    const numbers = sampleGoldenNumbers();
+    await operator('feedGoldenNumbers', { rows: numbers });
+    await operator('feedOffers', { rows: sampleOffers([large.ref, small.ref]) });
+
+    const api = await as(large.coordinator);
+    const lineIds = (await api.sync()).lines
+      .filter((line) => line.status === 'active' && line.tariffId === 'max' && line.label)
+      .slice(0, 12)
+      .map((line) => line.id);
+
+    const request = { lineIds, change: { type: 'offer', offerId: 'loyalty' } };
+    const { price } = changePreviewSchema.parse(await api.invoke('previewChange', request));
+    await api.write('requestChange', { ...request, shownPrice: price });
+
+    const number = numbers.find(({ category }) => category === 'silver');
+    const hold = { lineId: lineIds[0], msisdn: number?.msisdn };
+    await api.write('reserveGolden', hold);
+    await api.write('confirmGolden', {
+      ...hold,
+      shownPrice: { ...FREE, oneTimeFee: number?.oneTimeFee },
+    });
+    await settle();
+  },
+};

@@ -1,0 +1,2 @@
+export { useEsimEntry } from './entry';
+export { EsimScreen } from './screens/EsimScreen';

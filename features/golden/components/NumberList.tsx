@@ -1,0 +1,82 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import SearchX from 'lucide-react-native/icons/search-x';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { Loaded, ShowMore } from '@/components/status';
+import { EmptyState, Grid, Icon, Skeleton, Touchable } from '@/components/ui';
+import { useOnline } from '@/lib/data';
+import { colors, radius, shadows, space } from '@/lib/theme';
+
+import type { CatalogueQuery } from '../api';
+import { useStrings } from '../locales';
+import { useGoldenCatalogue } from '../store';
+import { NumberPlate } from './NumberPlate';
+
+const skeleton = (
+  <Grid>
+    {Array.from({ length: 6 }, (_, index) => (
+      <Skeleton key={index} height={68} />
+    ))}
+  </Grid>
+);
+
+interface NumberListProps {
+  query: CatalogueQuery;
+  /** The number that is being reserved. */
+  busyWith: string | null;
+  onChoose: (msisdn: string) => void;
+}
+
+export function NumberList({ query, busyWith, onChoose }: NumberListProps): ReactNode {
+  const t = useStrings();
+  const online = useOnline();
+  const list = useGoldenCatalogue(query);
+
+  if (list.data?.rows.length === 0) {
+    return query.category || query.pattern ? (
+      <EmptyState icon={SearchX} title={t('noMatch.title')} hint={t('noMatch.hint')} />
+    ) : (
+      <EmptyState icon={Sparkles} title={t('empty.title')} hint={t('empty.hint')} />
+    );
+  }
+  return (
+    <>
+      <Loaded from={list} skeleton={skeleton}>
+        {({ rows }) => (
+          <Grid>
+            {rows.map((number) => (
+              <Touchable
+                key={number.msisdn}
+                feedback="tint"
+                disabled={!online}
+                accessibilityHint={t('reserveHint')}
+                onPress={() => onChoose(number.msisdn)}
+                style={styles.card}
+              >
+                <NumberPlate number={number}>
+                  {busyWith === number.msisdn ? (
+                    <ActivityIndicator aria-hidden color={colors.navy} />
+                  ) : (
+                    <Icon glyph={ChevronRight} size={18} color="accent" />
+                  )}
+                </NumberPlate>
+              </Touchable>
+            ))}
+          </Grid>
+        )}
+      </Loaded>
+      <ShowMore list={list} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    padding: space.md,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+    boxShadow: shadows.card,
+  },
+});

@@ -1,0 +1,2 @@
+export { useGoldenEntry } from './entry';
+export { GoldenScreen } from './screens/GoldenScreen';

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+
+import { Notice, Section } from '@/components/ui';
+import { useFormat } from '@/lib/i18n';
+import type { Line } from '@domain/line';
+
+import { KIND_ICONS } from '../kinds';
+import { useStrings } from '../locales';
+import { useLineOffers } from '../store';
+
+/** The offers in force on a line. Most lines have none, so it takes no room until there is one. */
+export function LineOffers({ line }: { line: Line }): ReactNode {
+  const t = useStrings();
+  const format = useFormat();
+  const offers = useLineOffers(line.id).data;
+  if (!offers?.length) return null;
+  return (
+    <Section title={t('active.title')}>
+      {offers.map(({ id, kind, title, since, endsAt }) => (
+        <Notice
+          key={id}
+          tone="success"
+          icon={KIND_ICONS[kind]}
+          title={format.pick(title)}
+          text={t(endsAt ? 'active.until' : 'active.since', {
+            date: format.date(endsAt ?? since, 'date'),
+          })}
+        />
+      ))}
+    </Section>
+  );
+}

@@ -1,0 +1,3 @@
+export { LineOffers } from './components/LineOffers';
+export { ActivateOfferScreen } from './screens/ActivateOfferScreen';
+export { OffersScreen } from './screens/OffersScreen';
