@@ -128,6 +128,8 @@ test('a batch counts its results, offers each failure for one retry, and is its 
 
   const outsider = await apiAs((await createCompany()).email);
   for (const name of ['batch_request', 'batch_progress', 'batch_results']) {
-    await expect(outsider.rpc(name, { p_batch_id: batchId })).rejects.toMatchObject({ status: 404 });
+    await expect(outsider.rpc(name, { p_batch_id: batchId })).rejects.toMatchObject({
+      status: 404,
+    });
   }
 });

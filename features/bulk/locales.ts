@@ -50,7 +50,7 @@ export const useStrings = defineStrings('bulk', {
     waiting_one: '{{count, number}} номер очікує на оператора',
     waiting_few: '{{count, number}} номери очікують на оператора',
     waiting_many: '{{count, number}} номерів очікують на оператора',
-    mayLeave: 'Сторінку можна закрити. Результат збережеться в журналі.',
+    mayLeave: 'Сторінку можна закрити. Результат збережеться в історії змін.',
     failed_one: 'Не вдалося змінити {{count, number}} номер',
     failed_few: 'Не вдалося змінити {{count, number}} номери',
     failed_many: 'Не вдалося змінити {{count, number}} номерів',

@@ -48,7 +48,10 @@ test('the edit takes a line from its rules to the wanted ones, and holds nothing
   const target = fc.constantFrom(OFFICE.target, '+380671112233');
   const rule = fc.record({ target });
   const delayed = fc.record({ target, delaySec: fc.integer({ min: 5, max: 30 }) });
-  const rules = fc.record({ busy: rule, noAnswer: delayed, unreachable: rule }, { requiredKeys: [] });
+  const rules = fc.record(
+    { busy: rule, noAnswer: delayed, unreachable: rule },
+    { requiredKeys: [] },
+  );
   fc.assert(
     fc.property(rules, rules, (held, wanted) => {
       const before = { ...line, forwarding: held };

@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 
@@ -13,7 +14,8 @@ import { useStrings } from '../locales';
 import { useBatch } from '../store';
 
 /** One change to any number of lines: its progress, and the result for each. */
-export function BatchScreen({ batchId }: { batchId: string }): ReactNode {
+export function BatchScreen(): ReactNode {
+  const batchId = useLocalSearchParams<{ id: string }>().id;
   const t = useStrings();
   const format = useFormat();
   const loadable = useBatch(batchId);

@@ -53,6 +53,7 @@ export function DetailsSection({ line, onEdit }: DetailsSectionProps): ReactNode
             subtitle={[formatAccountNumber(account.accountNumber), account.name]
               .filter(Boolean)
               .join(' · ')}
+            href={`/accounts/${account.id}`}
           />
         )}
         <ListRow
