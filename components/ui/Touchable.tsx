@@ -42,10 +42,10 @@ function Surface({
       {...(props.role && PRESSED_BY_SPACE.includes(props.role) && { onKeyDown: pressOnSpace })}
       {...props}
       style={({ hovered, pressed }) => [
+        props.disabled && styles.disabled,
         look,
         hovered && styles[`${feedback}Hovered`],
         pressed && styles[`${feedback}Pressed`],
-        props.disabled && styles.disabled,
       ]}
     />
   );
