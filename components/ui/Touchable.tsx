@@ -51,10 +51,11 @@ function Surface({
   );
 }
 
-export function Touchable({ href, style, onPress, ...props }: TouchableProps): ReactNode {
-  if (!href || props.disabled) return <Surface {...props} look={style} onPress={onPress} />;
+export function Touchable({ href, style, ...props }: TouchableProps): ReactNode {
+  if (!href || props.disabled) return <Surface {...props} look={style} />;
+  // onPress stays on the child. On Link it would replace the router's own, and reload the page.
   return (
-    <Link href={href} asChild onPress={onPress as (() => void) | undefined}>
+    <Link href={href} asChild>
       <Surface {...props} look={style} role="link" />
     </Link>
   );
