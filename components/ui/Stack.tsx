@@ -10,7 +10,9 @@ export interface StackProps extends ViewProps {
 }
 
 export function Column({ gap, grow, style, ...props }: StackProps): ReactNode {
-  return <View {...props} style={[gap && { gap: space[gap] }, grow && styles.grow, style]} />;
+  // Not the `gap` shorthand, which on the web would win over a rowGap or columnGap in `style`.
+  const gaps = gap && { rowGap: space[gap], columnGap: space[gap] };
+  return <View {...props} style={[gaps, grow && styles.grow, style]} />;
 }
 
 interface RowProps extends StackProps {
