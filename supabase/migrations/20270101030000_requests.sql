@@ -164,6 +164,11 @@ begin
   perform private.next_revision(me.company_id, 'requests');
   delete from public.unread_requests
   where coordinator_id = me.id and request_id = p_request_id and entry_id <= p_entry_id;
+  if not found then return; end if;
+
+  perform private.next_revision(me.company_id, 'notifications');
+  update public.notifications set read_at = now()
+  where coordinator_id = me.id and read_at is null and path = '/requests/' || p_request_id;
 end $$;
 
 create function public.list_managed_companies() returns jsonb

@@ -32,6 +32,7 @@ export function RequestCard({ request, selected, onSelect }: RequestCardProps): 
     <Touchable
       {...opening}
       aria-current={selected}
+      feedback={selected ? 'fade' : 'tint'}
       style={[styles.card, selected && styles.selected]}
     >
       <Row gap="md">
@@ -80,7 +81,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     boxShadow: shadows.card,
   },
-  selected: { borderColor: colors.navy },
+  selected: { borderColor: colors.navy, backgroundColor: colors.selected },
   tile: { padding: space.md - 2, borderRadius: space.md, backgroundColor: colors.tint },
   dot: {
     width: space.sm,

@@ -84,7 +84,10 @@ function NewRequest(params: Params): ReactNode {
     <SendButton
       task={sending}
       label={t('form.send')}
-      onPress={form.handleSubmit((filled) => sending.run({ ...filled, ...subject }))}
+      onPress={form.handleSubmit(
+        (filled) => sending.run({ ...filled, ...subject }),
+        () => showToast(t('form.incomplete'), 'danger'),
+      )}
     />
   );
 

@@ -1,3 +1,4 @@
+import { SIGN_CODE_LETTERS } from './letter.ts';
 import { callDatabase } from '../_shared/database.ts';
 import { hashSignCode, intactDocument } from '../_shared/documents.ts';
 import { signCodeRequestSchema } from '../_shared/domain/document.ts';
@@ -6,7 +7,6 @@ import { requireCaller } from '../_shared/http/caller.ts';
 import { readBody } from '../_shared/http/input.ts';
 import { serve } from '../_shared/http/serve.ts';
 import { sendMail } from '../_shared/mail/send.ts';
-import { SIGN_CODE_LETTERS } from './letter.ts';
 
 function randomCode(): string {
   const [random] = crypto.getRandomValues(new BigUint64Array(1));

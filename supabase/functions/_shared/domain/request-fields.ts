@@ -6,7 +6,7 @@ import { kopecksSchema } from './money.ts';
 import { daySchema } from './period.ts';
 import { phoneSchema } from './phone.ts';
 
-export const MAX_REQUEST_LINES = 100;
+const MAX_REQUEST_LINES = 100;
 
 export const simReasonSchema = z.enum(['lostOrStolen', 'damaged', 'other'], 'choice_required');
 export const companyDetailSchema = z.enum(
