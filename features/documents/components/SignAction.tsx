@@ -1,13 +1,13 @@
+import Lock from 'lucide-react-native/icons/lock';
 import Signature from 'lucide-react-native/icons/signature';
 import { type ReactNode, useState } from 'react';
 
-import { OfflineNotice } from '@/components/status';
-import { Button } from '@/components/ui';
+import { Countdown, OfflineNotice } from '@/components/status';
+import { Button, Notice } from '@/components/ui';
 import { useOnline, useSecondsLeft } from '@/lib/data';
 import type { DocumentDetail } from '@domain/document';
 
 import { useStrings } from '../locales';
-import { LockNotice } from './LockNotice';
 import { SignSheet } from './SignSheet';
 
 export function SignAction({ document }: { document: DocumentDetail }): ReactNode {
@@ -20,7 +20,14 @@ export function SignAction({ document }: { document: DocumentDetail }): ReactNod
 
   return (
     <>
-      {locked ? <LockNotice secondsLeft={lockSeconds} /> : <OfflineNotice />}
+      {locked ? (
+        <>
+          <Notice tone="danger" icon={Lock} text={t('errors.signing_locked')} />
+          <Countdown label={t('sign.retryIn')} seconds={lockSeconds} />
+        </>
+      ) : (
+        <OfflineNotice />
+      )}
       <Button
         icon={Signature}
         label={t('sign.start')}

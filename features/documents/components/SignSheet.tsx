@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { FormField } from '@/components/form';
-import { TaskButton, TaskStatus } from '@/components/status';
-import { Button, Notice, Row, Sheet, Text } from '@/components/ui';
+import { Countdown, TaskButton, TaskStatus } from '@/components/status';
+import { Button, Notice, Sheet, Text } from '@/components/ui';
 import { useCoordinator } from '@/context/session';
 import { useSecondsLeft, useWrite } from '@/lib/data';
 import { useFormat } from '@/lib/i18n';
@@ -90,16 +90,10 @@ export function SignSheet({ document, onClose }: SignSheetProps): ReactNode {
         inputMode="numeric"
         autoComplete="one-time-code"
         icon={KeyRound}
+        hint={t('sign.attempts', { count: signing.attemptsLeft })}
         onSubmitEditing={submit}
       />
-      <Row spread wrap>
-        <Text variant="label" color="navy">
-          {t('sign.attempts', { count: signing.attemptsLeft })}
-        </Text>
-        <Text role="timer" variant="caption" color="muted">
-          {t('sign.validFor', { time: format.countdown(codeSeconds) })}
-        </Text>
-      </Row>
+      <Countdown label={t('sign.validFor')} seconds={codeSeconds} />
     </Sheet>
   );
 }

@@ -1,14 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
-import Download from 'lucide-react-native/icons/download';
-import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Screen } from '@/components/shell';
-import { Loaded, TaskStatus } from '@/components/status';
-import { Button, Card, Column, Notice, Row, Text } from '@/components/ui';
-import { useTask } from '@/lib/data';
-import { openFile, saveFile, type StoredFile } from '@/lib/files';
+import { Loaded } from '@/components/status';
+import { Card, Column, Notice, Text } from '@/components/ui';
 import { useLayout } from '@/lib/layout';
 import { sizes, space } from '@/lib/theme';
 import type { DocumentDetail } from '@domain/document';
@@ -22,10 +18,6 @@ import { useDocument } from '../store';
 
 function About({ document }: { document: DocumentDetail }): ReactNode {
   const t = useStrings();
-  const delivery = useTask((deliver: (file: StoredFile) => Promise<void>) =>
-    deliver(fileOf(document)),
-  );
-  const button = { small: true, variant: 'outline', style: styles.action } as const;
   return (
     <Column gap="md">
       <Text variant="bar" color="navy" level={2}>
@@ -35,21 +27,6 @@ function About({ document }: { document: DocumentDetail }): ReactNode {
         <Notice tone="warning" text={t('errors.document_expired')} />
       )}
       <DocumentFacts document={document} />
-      <TaskStatus task={delivery} />
-      <Row wrap>
-        <Button
-          {...button}
-          icon={ExternalLink}
-          label={t('viewer.open')}
-          onPress={() => delivery.run(openFile)}
-        />
-        <Button
-          {...button}
-          icon={Download}
-          label={t('viewer.save')}
-          onPress={() => delivery.run(saveFile)}
-        />
-      </Row>
     </Column>
   );
 }
@@ -97,5 +74,4 @@ export function DocumentScreen(): ReactNode {
 const styles = StyleSheet.create({
   page: { flex: 1, flexDirection: 'row', gap: space.xl, paddingBottom: space.xl },
   side: { width: '42%', maxWidth: sizes.sidePanel },
-  action: { flexGrow: 1 },
 });
