@@ -1,7 +1,9 @@
 import { changesDemo } from './changes';
 import { chatDemo } from './chat';
+import { documentsDemo } from './documents';
 import { esimDemo } from './esim';
 import type { DemoPart } from './part';
+import { requestsDemo } from './requests';
 import { salesDemo } from './sales';
 
 /** Loaded in this order, each once under its name. */
@@ -9,5 +11,7 @@ export const DEMO_PARTS: Record<string, DemoPart> = {
   changes: changesDemo,
   sales: salesDemo,
   esim: esimDemo,
+  requests: requestsDemo,
+  documents: documentsDemo,
   chat: chatDemo,
 };
