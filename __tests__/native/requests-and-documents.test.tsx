@@ -10,9 +10,15 @@ import { managedCompany, sha256, storedBytes } from '../support/managed-company'
 import { fill, launch, press } from '../support/native';
 
 // These open the system's own screens.
-jest.mock('expo-document-picker');
-jest.mock('expo-image-picker');
-jest.mock('expo-web-browser');
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-image-picker', () => ({
+  ...jest.requireActual('expo-image-picker'),
+  launchCameraAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+  requestCameraPermissionsAsync: jest.fn(),
+  requestMediaLibraryPermissionsAsync: jest.fn(),
+}));
+jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
 
 function picks(picker, name, bytes) {
   const file = new File(Paths.cache, sha256(bytes));

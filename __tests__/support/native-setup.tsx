@@ -5,10 +5,13 @@ import { device } from './device';
 configure({ asyncUtilTimeout: 20_000 });
 
 Object.assign(globalThis, globalThis.nodeWeb, {
-  fetch: (...request) =>
-    device.online
-      ? globalThis.nodeWeb.fetch(...request)
-      : Promise.reject(new TypeError('Network request failed')),
+  async fetch(url, request = {}) {
+    if (!device.online) throw new TypeError('Network request failed');
+    // Loading the app blocks for so long that the backend drops a kept-alive connection unnoticed.
+    const headers = new Headers(request.headers);
+    headers.set('Connection', 'close');
+    return globalThis.nodeWeb.fetch(url, { ...request, headers });
+  },
   // A phone has one, and the SDK will not start without. The app never opens it.
   WebSocket: class {},
 });
