@@ -1,3 +1,5 @@
+import { readdirSync } from 'node:fs';
+
 import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
@@ -7,6 +9,12 @@ import { signIn } from '@/dev/backend/sessions';
 import { supabase } from '@/lib/backend/client';
 
 import { device } from './device';
+
+// With a cold cache, compiling the screens blocks for long enough that open connections go stale,
+// and the app's first call fails. So it is done before there are any.
+for (const route of readdirSync('app', { recursive: true })) {
+  if (route.endsWith('.tsx')) jest.requireActual(`@/app/${route}`);
+}
 
 /** Starts the whole app at an address, signed in if an e-mail is given. */
 export async function launch(path, email = null) {
