@@ -1,7 +1,7 @@
-import { operator } from '../backend/operator';
-import { EID } from '../fixtures/esim';
 import { DEMO_COMPANIES } from './cast';
 import type { DemoPart } from './part';
+import { operator } from '../backend/operator';
+import { EID } from '../fixtures/esim';
 
 const CODE_LIFE_MS = 24 * 3_600_000;
 const SCANNED_AFTER_MS = 2 * 60_000;

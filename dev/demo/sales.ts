@@ -1,9 +1,9 @@
 import { changePreviewSchema, FREE } from '@domain/change';
 
-import { operator } from '../backend/operator';
-import { sampleGoldenNumbers, sampleOffers } from '../sample/sales';
 import { DEMO_COMPANIES } from './cast';
 import type { DemoPart } from './part';
+import { operator } from '../backend/operator';
+import { sampleGoldenNumbers, sampleOffers } from '../sample/sales';
 
 /** Golden numbers and offers on sale, and a few lines that have taken one. */
 export const salesDemo: DemoPart = {

@@ -11,7 +11,7 @@ export const useStrings = defineStrings('golden', {
     pattern: {
       label: 'Digit pattern',
       placeholder: '777, 5?5 or *00',
-      hint: '? is any one digit. *00 ends with 00, and 77* starts with 77.',
+      hint: '? stands for one digit and * for any number of them: *00 finds numbers that end in 00.',
     },
     empty: {
       title: 'No golden numbers on sale',
@@ -63,7 +63,7 @@ export const useStrings = defineStrings('golden', {
     pattern: {
       label: 'Шаблон цифр',
       placeholder: '777, 5?5 або *00',
-      hint: '? — будь-яка цифра. *00 закінчується на 00, а 77* починається з 77.',
+      hint: '? замінює одну цифру, * — скільки завгодно: *00 знайде номери з 00 наприкінці.',
     },
     empty: {
       title: 'Золотих номерів у продажу немає',
@@ -72,7 +72,7 @@ export const useStrings = defineStrings('golden', {
     noMatch: { title: 'Таких номерів немає', hint: 'Спробуйте менше цифр або іншу категорію.' },
     refused: 'Оператор відхилив зміну на {{number}}',
     hold: {
-      timeLeft: 'Заброньовано для вас',
+      timeLeft: 'Бронь діє ще',
       over: '15 хвилин минуло, і тепер цей номер може взяти будь-хто.',
       renew: 'Забронювати знову',
       release: 'Зняти бронь',

@@ -13,7 +13,12 @@ export const useStrings = defineStrings('offers', {
       title: 'This offer is not available',
       hint: 'It has ended, or is not for your company. Go back to see the current ones.',
     },
-    price: { monthly: 'a month', usually: 'usually {{fee}}', offTariff: 'Off the tariff’s fee' },
+    price: {
+      monthly: 'a month',
+      usually: 'usually {{fee}}',
+      off: 'off',
+      tariffFee: 'The tariff’s monthly fee',
+    },
     terms: {
       lastDay: 'Activate by {{date}}',
       lasts_one: 'The price holds for {{count, number}} month',
@@ -43,7 +48,13 @@ export const useStrings = defineStrings('offers', {
       review_other: 'Continue with {{count, number}} numbers',
       confirm: 'Activate the offer?',
     },
-    active: { title: 'Active offers', since: 'Since {{date}}', until: 'Until {{date}}' },
+    active: {
+      title: 'Active offers',
+      since: 'Since {{date}}.',
+      until: 'Until {{date}}.',
+      needsTariff: 'A change of tariff ends it.',
+      needsService: 'Turning the service off ends it.',
+    },
     errors: {
       offer_expired: 'This offer has ended',
       offer_active: 'The offer is already active on the number',
@@ -68,7 +79,8 @@ export const useStrings = defineStrings('offers', {
     price: {
       monthly: 'на місяць',
       usually: 'зазвичай {{fee}}',
-      offTariff: 'Від абонплати за тариф',
+      off: 'знижки',
+      tariffFee: 'На щомісячну абонплату за тариф',
     },
     terms: {
       lastDay: 'Підключення до {{date}} включно',
@@ -102,7 +114,13 @@ export const useStrings = defineStrings('offers', {
       review_many: 'Далі: {{count, number}} номерів',
       confirm: 'Підключити пропозицію?',
     },
-    active: { title: 'Чинні пропозиції', since: 'Від {{date}}', until: 'До {{date}}' },
+    active: {
+      title: 'Чинні пропозиції',
+      since: 'Від {{date}}.',
+      until: 'До {{date}}.',
+      needsTariff: 'Зміна тарифу скасує її.',
+      needsService: 'Вимкнення послуги скасує її.',
+    },
     errors: {
       offer_expired: 'Ця пропозиція вже завершилася',
       offer_active: 'Пропозиція вже діє на номері',

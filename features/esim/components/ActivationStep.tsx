@@ -29,7 +29,7 @@ function Standing({ state, error, voidReason }: EsimActivation): ReactNode {
   if (voidReason) {
     return <EmptyState icon={Ban} title={t('voided.title')} hint={t(`voided.${voidReason}`)} />;
   }
-  const stage = state === 'ready' ? 'expired' : state;
+  const stage = state === 'ready' ? 'pending' : state;
   const icon = { pending: Clock, installed: CircleCheck, expired: TimerOff }[stage];
   return <EmptyState icon={icon} title={t(`${stage}.title`)} hint={t(`${stage}.hint`)} />;
 }
@@ -85,7 +85,7 @@ export function ActivationStep({ line, activation, onOrder }: ActivationStepProp
   );
   return (
     <LineStep line={line} title={title} footer={footer}>
-      <Standing {...activation} />
+      <Standing {...activation} state={state} />
       {facts}
     </LineStep>
   );

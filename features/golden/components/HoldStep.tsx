@@ -2,18 +2,19 @@ import PhoneForwarded from 'lucide-react-native/icons/phone-forwarded';
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import type { ReactNode } from 'react';
 
-import { Countdown, TaskButton } from '@/components/status';
+import { Countdown, OfflineNotice, TaskStatus } from '@/components/status';
 import { Button, Card, Divider, ListCard, Notice } from '@/components/ui';
 import { LineGroup } from '@/features/bulk';
 import { LineStep, PriceSummary, useLines } from '@/features/lines';
-import { type TaskState, useOnline, useSecondsLeft } from '@/lib/data';
+import { useOnline, useSecondsLeft } from '@/lib/data';
 import { useCommonStrings } from '@/lib/i18n';
-import { FREE, type Price } from '@domain/change';
+import { FREE } from '@domain/change';
 import type { GoldenHold } from '@domain/golden';
 import type { Line } from '@domain/line';
 import { formatPhone } from '@domain/phone';
 
 import { useStrings } from '../locales';
+import type { Moves } from '../use-moves';
 import { NumberPlate } from './NumberPlate';
 
 /** The company's lines whose forwarded calls would go nowhere after the change. */
@@ -39,13 +40,10 @@ function Forwarders({ to }: { to: Line }): ReactNode {
 interface HoldStepProps {
   line: Line;
   hold: GoldenHold;
-  task: TaskState;
-  onConfirm: (shownPrice: Price) => void;
-  onRenew: () => void;
-  onRelease: () => void;
+  moves: Moves;
 }
 
-function HoldTime({ hold, onRenew }: Pick<HoldStepProps, 'hold' | 'onRenew'>): ReactNode {
+function HoldTime({ hold, moves }: Omit<HoldStepProps, 'line'>): ReactNode {
   const t = useStrings();
   const online = useOnline();
   const seconds = useSecondsLeft(hold.reservedUntil);
@@ -57,27 +55,36 @@ function HoldTime({ hold, onRenew }: Pick<HoldStepProps, 'hold' | 'onRenew'>): R
         small
         variant="outline"
         label={t('hold.renew')}
+        busy={moves.underWay?.to === 'reserve'}
         disabled={!online}
-        onPress={onRenew}
+        onPress={() => moves.run({ to: 'reserve', msisdn: hold.msisdn })}
       />
     </>
   );
 }
 
 /** Confirm stays open when the time is up, since only the server's clock decides. */
-export function HoldStep({ line, hold, task, ...actions }: HoldStepProps): ReactNode {
+export function HoldStep({ line, hold, moves }: HoldStepProps): ReactNode {
   const t = useStrings();
   const common = useCommonStrings();
   const online = useOnline();
-  const price = { ...FREE, oneTimeFee: hold.oneTimeFee };
+  const { msisdn, oneTimeFee } = hold;
+  const shownPrice = { ...FREE, oneTimeFee };
   const footer = (
     <>
-      <TaskButton task={task} label={common('confirm')} onPress={() => actions.onConfirm(price)} />
+      {online ? <TaskStatus task={moves} /> : <OfflineNotice />}
+      <Button
+        label={common('confirm')}
+        busy={moves.underWay?.to === 'confirm'}
+        disabled={!online}
+        onPress={() => moves.run({ to: 'confirm', msisdn, shownPrice })}
+      />
       <Button
         variant="quiet"
         label={t('hold.release')}
+        busy={moves.underWay?.to === 'release'}
         disabled={!online}
-        onPress={actions.onRelease}
+        onPress={() => moves.run({ to: 'release', msisdn })}
       />
     </>
   );
@@ -86,11 +93,11 @@ export function HoldStep({ line, hold, task, ...actions }: HoldStepProps): React
       <Card>
         <NumberPlate number={hold} />
         <Divider />
-        <HoldTime hold={hold} onRenew={actions.onRenew} />
+        <HoldTime hold={hold} moves={moves} />
       </Card>
-      <PriceSummary price={price} />
       <Forwarders to={line} />
-      <Notice text={t('hold.effect', { number: formatPhone(line.msisdn) })} />
+      <Notice tone="warning" text={t('hold.effect', { number: formatPhone(line.msisdn) })} />
+      <PriceSummary price={shownPrice} />
     </LineStep>
   );
 }

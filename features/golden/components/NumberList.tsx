@@ -12,6 +12,7 @@ import { colors, radius, shadows, space } from '@/lib/theme';
 import type { CatalogueQuery } from '../api';
 import { useStrings } from '../locales';
 import { useGoldenCatalogue } from '../store';
+import type { Moves } from '../use-moves';
 import { NumberPlate } from './NumberPlate';
 
 const skeleton = (
@@ -22,14 +23,7 @@ const skeleton = (
   </Grid>
 );
 
-interface NumberListProps {
-  query: CatalogueQuery;
-  /** The number that is being reserved. */
-  busyWith: string | null;
-  onChoose: (msisdn: string) => void;
-}
-
-export function NumberList({ query, busyWith, onChoose }: NumberListProps): ReactNode {
+export function NumberList({ query, moves }: { query: CatalogueQuery; moves: Moves }): ReactNode {
   const t = useStrings();
   const online = useOnline();
   const list = useGoldenCatalogue(query);
@@ -52,11 +46,11 @@ export function NumberList({ query, busyWith, onChoose }: NumberListProps): Reac
                 feedback="tint"
                 disabled={!online}
                 accessibilityHint={t('reserveHint')}
-                onPress={() => onChoose(number.msisdn)}
+                onPress={() => moves.run({ to: 'reserve', msisdn: number.msisdn })}
                 style={styles.card}
               >
                 <NumberPlate number={number}>
-                  {busyWith === number.msisdn ? (
+                  {moves.underWay?.msisdn === number.msisdn ? (
                     <ActivityIndicator aria-hidden color={colors.navy} />
                   ) : (
                     <Icon glyph={ChevronRight} size={18} color="accent" />

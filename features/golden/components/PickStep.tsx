@@ -1,11 +1,11 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SearchField } from '@/components/form';
 import { OfflineNotice, TaskStatus } from '@/components/status';
 import { ChipChoice, Column, Notice, Text } from '@/components/ui';
 import { LineStep } from '@/features/lines';
-import { type TaskState, useOnline } from '@/lib/data';
+import { useOnline } from '@/lib/data';
 import { useCommonStrings, useFormat } from '@/lib/i18n';
 import { sizes } from '@/lib/theme';
 import { goldenCategorySchema, type GoldenOrder } from '@domain/golden';
@@ -14,33 +14,26 @@ import { formatPhone } from '@domain/phone';
 
 import { useStrings } from '../locales';
 import type { Filter } from '../use-filter';
+import type { Moves } from '../use-moves';
 import { NumberList } from './NumberList';
 
 interface PickStepProps {
   line: Line;
   lastOrder: GoldenOrder | null;
   filter: Filter;
-  task: TaskState;
-  onReserve: (msisdn: string) => void;
+  moves: Moves;
 }
 
-export function PickStep({ line, lastOrder, filter, task, onReserve }: PickStepProps): ReactNode {
+export function PickStep({ line, lastOrder, filter, moves }: PickStepProps): ReactNode {
   const t = useStrings();
   const common = useCommonStrings();
   const format = useFormat();
   const online = useOnline();
-  const [chosen, setChosen] = useState<string | null>(null);
   const categories = goldenCategorySchema.options.map((value) => ({
     value,
     label: t(`categories.${value}`),
   }));
-  const status = (task.busy || task.error) && <TaskStatus task={task} />;
-
-  function choose(msisdn: string): void {
-    if (task.busy) return;
-    setChosen(msisdn);
-    onReserve(msisdn);
-  }
+  const status = (moves.busy || moves.error) && <TaskStatus task={moves} />;
 
   return (
     <LineStep
@@ -74,7 +67,7 @@ export function PickStep({ line, lastOrder, filter, task, onReserve }: PickStepP
         />
         <Text color="muted">{t('lead')}</Text>
       </Column>
-      <NumberList query={filter.query} busyWith={task.busy ? chosen : null} onChoose={choose} />
+      <NumberList query={filter.query} moves={moves} />
     </LineStep>
   );
 }

@@ -2,59 +2,27 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { LineFlow } from '@/features/lines';
-import { useWrite } from '@/lib/data';
-import type { Price } from '@domain/change';
 import type { LineGolden } from '@domain/golden';
 import type { Line } from '@domain/line';
 
-import { confirmGolden, releaseGolden, reserveGolden } from '../api';
 import { HoldStep } from '../components/HoldStep';
 import { OrderStep } from '../components/OrderStep';
 import { PickStep } from '../components/PickStep';
 import { useStrings } from '../locales';
 import { useLineGolden } from '../store';
 import { useFilter } from '../use-filter';
-
-type Move = { msisdn: string } & (
-  { to: 'reserve' | 'release' } | { to: 'confirm'; shownPrice: Price }
-);
+import { useMoves } from '../use-moves';
 
 function Steps({ line, hold, order }: LineGolden & { line: Line }): ReactNode {
   const filter = useFilter();
-  const [seenOrderId, setSeenOrderId] = useState<string>();
-  // One task for every step, so that a refusal is still told when it ends the step it came from.
-  const task = useWrite((move: Move, key) => {
-    const request = { lineId: line.id, msisdn: move.msisdn };
-    return move.to === 'confirm'
-      ? confirmGolden({ ...request, shownPrice: move.shownPrice }, key)
-      : (move.to === 'reserve' ? reserveGolden : releaseGolden)(request, key);
-  });
+  const moves = useMoves(line.id);
+  const [orderSeen, setOrderSeen] = useState(false);
 
-  if (hold) {
-    const { msisdn } = hold;
-    return (
-      <HoldStep
-        line={line}
-        hold={hold}
-        task={task}
-        onConfirm={(shownPrice) => task.run({ to: 'confirm', msisdn, shownPrice })}
-        onRenew={() => task.run({ to: 'reserve', msisdn })}
-        onRelease={() => task.run({ to: 'release', msisdn })}
-      />
-    );
+  if (hold) return <HoldStep line={line} hold={hold} moves={moves} />;
+  if (order && order.state !== 'failed' && !orderSeen) {
+    return <OrderStep line={line} order={order} onChooseAnother={() => setOrderSeen(true)} />;
   }
-  if (order && order.state !== 'failed' && order.id !== seenOrderId) {
-    return <OrderStep line={line} order={order} onChooseAnother={() => setSeenOrderId(order.id)} />;
-  }
-  return (
-    <PickStep
-      line={line}
-      lastOrder={order}
-      filter={filter}
-      task={task}
-      onReserve={(msisdn) => task.run({ to: 'reserve', msisdn })}
-    />
-  );
+  return <PickStep line={line} lastOrder={order} filter={filter} moves={moves} />;
 }
 
 export function GoldenScreen(): ReactNode {
@@ -62,7 +30,7 @@ export function GoldenScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <LineFlow title={t('title')} lineId={id} from={useLineGolden(id)}>
-      {(line, golden) => <Steps line={line} {...golden} />}
+      {(line, golden) => <Steps key={golden.order?.id} line={line} {...golden} />}
     </LineFlow>
   );
 }

@@ -1,36 +1,59 @@
 import Ban from 'lucide-react-native/icons/ban';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ComponentProps, Fragment, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Screen, useGoBack } from '@/components/shell';
 import { Loaded } from '@/components/status';
-import { Button, EmptyState, Text } from '@/components/ui';
+import { Button, Column, EmptyState, Row, Text } from '@/components/ui';
 import { type Loadable, together, useQuickPulse } from '@/lib/data';
 import { useFormat } from '@/lib/i18n';
+import { useLayout } from '@/lib/layout';
 import { type Line, STATUS_NAMES } from '@domain/line';
+import { formatPhone } from '@domain/phone';
 
 import { useStrings } from '../locales';
 import { lineFullName } from '../naming';
 import { useLines } from '../store';
 
+/** A long label gives way, so that the number is always whole. */
+function LineCaption({ line }: { line: Line }): ReactNode {
+  return (
+    <Row style={styles.caption}>
+      {line.label && (
+        <Text variant="caption" color="onNavyMuted" numberOfLines={1}>
+          {line.label}
+        </Text>
+      )}
+      <Text variant="caption" color="onNavy" style={styles.number}>
+        {formatPhone(line.msisdn)}
+      </Text>
+    </Row>
+  );
+}
+
 /** One step of a LineFlow, under the name of its line. */
 export function LineStep({
   line,
+  width = 'form',
+  footer,
+  children,
   ...screen
 }: ComponentProps<typeof Screen> & { line: Line }): ReactNode {
-  const name = lineFullName(line);
+  // A step is short, so on a wide screen its buttons would be pinned far below it.
+  const inline = useLayout().wide && width === 'form';
   return (
     <Screen
-      width="form"
+      width={width}
       back={`/numbers/${line.id}`}
-      subtitle={name}
-      hero={
-        <Text variant="caption" color="onNavyMuted" align="center">
-          {name}
-        </Text>
-      }
+      subtitle={lineFullName(line)}
+      hero={<LineCaption line={line} />}
+      footer={!inline && footer}
       {...screen}
-    />
+    >
+      {children}
+      {inline && <Column gap="sm">{footer}</Column>}
+    </Screen>
   );
 }
 
@@ -83,3 +106,8 @@ export function LineFlow<State>({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  caption: { justifyContent: 'center' },
+  number: { flexShrink: 0 },
+});

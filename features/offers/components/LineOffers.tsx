@@ -16,17 +16,20 @@ export function LineOffers({ line }: { line: Line }): ReactNode {
   if (!offers?.length) return null;
   return (
     <Section title={t('active.title')}>
-      {offers.map(({ id, kind, title, since, endsAt }) => (
-        <Notice
-          key={id}
-          tone="success"
-          icon={KIND_ICONS[kind]}
-          title={format.pick(title)}
-          text={t(endsAt ? 'active.until' : 'active.since', {
-            date: format.date(endsAt ?? since, 'date'),
-          })}
-        />
-      ))}
+      {offers.map(({ id, kind, title, since, endsAt }) => {
+        const date = format.date(endsAt ?? since, 'date');
+        const term = t(endsAt ? 'active.until' : 'active.since', { date });
+        const caveat = t(kind === 'bundle' ? 'active.needsService' : 'active.needsTariff');
+        return (
+          <Notice
+            key={id}
+            tone="success"
+            icon={KIND_ICONS[kind]}
+            title={format.pick(title)}
+            text={`${term} ${caveat}`}
+          />
+        );
+      })}
     </Section>
   );
 }

@@ -57,7 +57,7 @@ export function LineSelector({
   }
 
   return (
-    <Column grow>
+    <Column grow gap="xs">
       <SearchField label={t('select.search')} value={text} onChangeText={setText} />
       {matches.length === 0 ? (
         <EmptyState icon={SearchX} title={t('select.noMatch')} hint={t('select.noMatchHint')} />

@@ -31,7 +31,7 @@ export function OfferPrice({ offer, catalogue }: OfferProps): ReactNode {
   const subject = subjectOf({ offer, catalogue });
   const isDiscount = offer.kind === 'discount';
   const notes = [
-    subject ? format.pick(subject.name) : t('price.offTariff'),
+    subject ? format.pick(subject.name) : t('price.tariffFee'),
     !isDiscount &&
       subject &&
       subject.monthlyFee > offer.monthlyFee &&
@@ -41,10 +41,10 @@ export function OfferPrice({ offer, catalogue }: OfferProps): ReactNode {
     <Panel gap="xs">
       <Row wrap style={styles.figure}>
         <Text variant="title" color="navy">
-          {isDiscount ? `−${offer.discountPercent}%` : format.money(offer.monthlyFee)}
+          {isDiscount ? `${offer.discountPercent}%` : format.money(offer.monthlyFee)}
         </Text>
         <Text variant="caption" color="navy">
-          {t('price.monthly')}
+          {t(isDiscount ? 'price.off' : 'price.monthly')}
         </Text>
       </Row>
       <Text variant="caption" color="muted">
