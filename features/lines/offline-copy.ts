@@ -11,7 +11,7 @@ const LINES_A_PART = 2000;
 
 const partSchema = packedLinesSchema.extend({
   cursor: syncCursorSchema,
-  partCount: z.int().max(100),
+  lineCount: z.int().max(100 * LINES_A_PART),
 });
 const part = (index: number): Cached<z.infer<typeof partSchema>> =>
   cached(`lines.${index}`, partSchema);
@@ -22,24 +22,24 @@ export const offlineLines: Cached<LineBook> = {
   async read() {
     const first = await part(0).read();
     if (!first) return undefined;
+    const partCount = Math.ceil(first.lineCount / LINES_A_PART);
     const rest = await Promise.all(
-      Array.from({ length: first.partCount - 1 }, (_, index) => part(index + 1).read()),
+      Array.from({ length: partCount - 1 }, (_, index) => part(index + 1).read()),
     );
     const { month, revision } = first.cursor;
     const parts = [first, ...rest].flatMap((it) =>
       it?.cursor.month === month && it.cursor.revision === revision ? it : [],
     );
-    // A write that was cut short leaves parts of two different syncs.
-    return parts.length === first.partCount
-      ? lineBook(parts.flatMap(unpackLines), first.cursor)
-      : undefined;
+    const book = lineBook(parts.flatMap(unpackLines), first.cursor);
+    // A write cut short, or two browser tabs writing at once, leaves parts that miss some lines.
+    return book.byId.size === first.lineCount ? book : undefined;
   },
 
   async write({ all, cursor }) {
     const chunks = all.length > 0 ? chunk(all, LINES_A_PART) : [[]];
     const written = await Promise.all(
       chunks.map((lines, index) =>
-        part(index).write({ ...packLines(lines), cursor, partCount: chunks.length }),
+        part(index).write({ ...packLines(lines), cursor, lineCount: all.length }),
       ),
     );
     return written.every(Boolean);

@@ -23,7 +23,7 @@ export const useStrings = defineStrings('numbers', {
     noCostCentre: 'No cost centre',
     changePending: 'A change is pending',
     showAll: 'Show all numbers',
-    reset: 'Reset',
+    reset: 'Reset filters',
     columns: {
       number: 'Number',
       label: 'Label',
@@ -88,7 +88,7 @@ export const useStrings = defineStrings('numbers', {
     noCostCentre: 'Без центру витрат',
     changePending: 'Зміна виконується',
     showAll: 'Показати всі номери',
-    reset: 'Скинути',
+    reset: 'Скинути фільтри',
     columns: {
       number: 'Номер',
       label: 'Підпис',

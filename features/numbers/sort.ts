@@ -35,6 +35,7 @@ function alphabetical(text: string | null): Rank {
     .replace(/\d+/g, (digits) => digits.padStart(12, '0'));
 }
 
+const numberRank = (line: Line): Rank => Number(line.msisdn);
 const labelRank = weakMemo((line: Line) => alphabetical(line.label));
 
 /** For the few names that thousands of lines share. */
@@ -44,7 +45,7 @@ function sharedRank(nameOf: (line: Line) => string | null): (line: Line) => Rank
 }
 
 const RANKS: Record<SortKey, (names: Names) => (line: Line) => Rank> = {
-  number: () => (line) => Number(line.msisdn),
+  number: () => numberRank,
   label: () => labelRank,
   costCentre: () => sharedRank((line) => line.costCentre),
   tariff: (names) => sharedRank((line) => names.tariff(line.tariffId)),
@@ -67,7 +68,7 @@ function ordered(lines: Line[], rankOf: (line: Line) => Rank, descending: boolea
   return ranked.map(({ line }) => line).concat(blank);
 }
 
-const byNumber = weakMemo((lines: Line[]) => ordered(lines, (line) => Number(line.msisdn), false));
+const byNumber = weakMemo((lines: Line[]) => ordered(lines, numberRank, false));
 
 /** Lines with no value come last either way, and equal ones stay in the order of their numbers. */
 export function sortLines(lines: Line[], { key, descending }: Sort, names: Names): Line[] {

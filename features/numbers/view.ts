@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+export const SEARCH_DEBOUNCE_MS = 80;
+
 export const FILTERS = ['status', 'tariff', 'account', 'costCentre', 'flag'] as const;
 export type Filter = (typeof FILTERS)[number];
 

@@ -28,15 +28,17 @@ const ALWAYS_OFFERED: EditorKind[] = [
 interface BulkBarProps {
   lineIds: string[];
   onClear: () => void;
+  /** Takes a phone's form, where a wide screen leaves it little room. */
+  compact?: boolean;
 }
 
 /** What can be done to the ticked lines. Sending a change leads to its progress. */
-export function BulkBar({ lineIds, onClear }: BulkBarProps): ReactNode {
+export function BulkBar({ lineIds, onClear, compact }: BulkBarProps): ReactNode {
   const t = useStrings();
   const common = useCommonStrings();
   const editorName = useEditorName();
   const online = useOnline();
-  const { wide } = useLayout();
+  const wide = useLayout().wide && !compact;
   const stored = together({ book: useLines(), catalogue: useCatalogue() }).data;
   const [editing, setEditing] = useState<EditorKind | null>(null);
 

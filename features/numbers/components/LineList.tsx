@@ -7,6 +7,7 @@ import { Chip, ChipStrip, Column, Row, Text } from '@/components/ui';
 import { useCommonStrings } from '@/lib/i18n';
 import { useLayout } from '@/lib/layout';
 
+import { FLAGS } from '../filter';
 import { useStrings } from '../locales';
 import { lineKey, type Results, useTopOnNewView } from '../results';
 import { useSelection } from '../selection';
@@ -35,10 +36,20 @@ export function LineList({ selecting, ...results }: Results & { selecting: boole
 
   const { all, complete } = contract.book;
   const narrowed = isNarrowed(view);
+  // The flags are named here, since their chip is the last and starts off the screen.
+  const summary = [
+    t('matching', { matches: matches.length, total: all.length }),
+    ...FLAGS.filter((flag) => view.flag.includes(flag)).map((flag) => t(`flags.${flag}`)),
+  ];
   return (
     <Column grow gap="xs">
       <Row>
-        <SearchBox value={view.q} onChange={(q) => changeView({ q })} />
+        <SearchBox
+          value={view.q}
+          onChange={(q) => changeView({ q })}
+          placeholder={t('search.short')}
+          style={styles.fill}
+        />
         <SortButton sort={view.sort} onChange={(sort) => changeView({ sort })} />
       </Row>
       <ChipStrip>
@@ -61,13 +72,13 @@ export function LineList({ selecting, ...results }: Results & { selecting: boole
           estimatedItemSize={ITEM_HEIGHT}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
-          style={styles.list}
+          style={styles.fill}
           ListHeaderComponent={
             <Column gap="sm" style={{ paddingHorizontal: gutter }}>
               {notices}
               {narrowed && complete && matches.length > 0 && (
                 <Text role="status" variant="label" color="navy">
-                  {t('matching', { matches: matches.length, total: all.length })}
+                  {summary.join(' · ')}
                 </Text>
               )}
             </Column>
@@ -88,5 +99,5 @@ export function LineList({ selecting, ...results }: Results & { selecting: boole
 }
 
 const styles = StyleSheet.create({
-  list: { flex: 1 },
+  fill: { flex: 1 },
 });

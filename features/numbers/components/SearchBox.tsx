@@ -1,13 +1,11 @@
 import debounce from 'lodash/debounce';
 import { type ReactNode, type Ref, useEffect, useState } from 'react';
-import { StyleSheet, type TextInput } from 'react-native';
+import type { StyleProp, TextInput, ViewStyle } from 'react-native';
 
 import { SearchField } from '@/components/form';
-import { useLayout } from '@/lib/layout';
 
 import { useStrings } from '../locales';
-
-const DEBOUNCE_MS = 80;
+import { SEARCH_DEBOUNCE_MS } from '../view';
 
 interface SearchBoxProps {
   ref?: Ref<TextInput>;
@@ -15,14 +13,15 @@ interface SearchBoxProps {
   onChange: (text: string) => void;
   /** A key has asked to go on from the field to the results. */
   onLeave?: () => void;
+  placeholder: string;
+  style: StyleProp<ViewStyle>;
 }
 
-export function SearchBox({ ref, value, onChange, onLeave }: SearchBoxProps): ReactNode {
+export function SearchBox({ value, onChange, onLeave, ...field }: SearchBoxProps): ReactNode {
   const t = useStrings();
-  const { wide } = useLayout();
   /** What has been typed and not yet searched for. */
   const [draft, setDraft] = useState<string | null>(null);
-  const [afterPause] = useState(() => debounce((work: () => void) => work(), DEBOUNCE_MS));
+  const [afterPause] = useState(() => debounce((work: () => void) => work(), SEARCH_DEBOUNCE_MS));
   useEffect(() => () => afterPause.cancel(), [afterPause]);
   const text = draft ?? value;
 
@@ -41,9 +40,8 @@ export function SearchBox({ ref, value, onChange, onLeave }: SearchBoxProps): Re
 
   return (
     <SearchField
-      ref={ref}
+      {...field}
       label={t('search.label')}
-      placeholder={t(wide ? 'search.long' : 'search.short')}
       value={text}
       onChangeText={type}
       onSubmitEditing={leave}
@@ -54,12 +52,6 @@ export function SearchBox({ ref, value, onChange, onLeave }: SearchBoxProps): Re
         if (key === 'Escape' && text) type('');
         else leave();
       }}
-      style={wide ? styles.wide : styles.phone}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  phone: { flex: 1 },
-  wide: { flexGrow: 1, flexShrink: 1, flexBasis: 260 },
-});

@@ -19,6 +19,7 @@ import { useStrings } from '../locales';
 import { lineKey, type Results } from '../results';
 import { clearSelection, countSelected, selectOnly, useSelection } from '../selection';
 import { LineTable, type TablePlace } from '../table/LineTable';
+import { useRoom } from '../table/use-room';
 import { type Contract, useMatches, useNames } from '../use-matches';
 import { type Address, useView } from '../use-view';
 import { isNarrowed } from '../view';
@@ -108,6 +109,7 @@ export function NumbersScreen({ address, table }: NumbersScreenProps): ReactNode
     );
   }
 
+  const cramped = useRoom(table?.openId !== undefined) < sizes.form;
   const hasLines = Boolean(book?.complete && book.all.length > 0);
   return (
     <Screen
@@ -123,7 +125,11 @@ export function NumbersScreen({ address, table }: NumbersScreenProps): ReactNode
       }
       footer={
         selectedIds.length > 0 && (
-          <BulkBar lineIds={selectedIds} onClear={() => changeSelectMode(false)} />
+          <BulkBar
+            compact={cramped}
+            lineIds={selectedIds}
+            onClear={() => changeSelectMode(false)}
+          />
         )
       }
     >

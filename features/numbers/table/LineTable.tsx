@@ -1,12 +1,11 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
-import X from 'lucide-react-native/icons/x';
+import FunnelX from 'lucide-react-native/icons/funnel-x';
 import { type ReactNode, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, type TextInput, useWindowDimensions, View } from 'react-native';
 
-import { Chip, ChipStrip, Column, Row } from '@/components/ui';
+import { ChipStrip, Column, IconButton, Row } from '@/components/ui';
 import { useLanguage } from '@/lib/i18n';
-import { useLayout } from '@/lib/layout';
-import { colors, radius, shadows, sizes, space } from '@/lib/theme';
+import { colors, radius, shadows, space } from '@/lib/theme';
 import type { Line } from '@domain/line';
 
 import { FilterChips } from '../components/FilterChips';
@@ -21,9 +20,11 @@ import { focusById } from './page-keys';
 import { TableHead } from './TableHead';
 import { rowId, TableRow } from './TableRow';
 import { TABLE_ID, useCursor } from './use-cursor';
+import { useRoom } from './use-room';
 import { useTableKeys } from './use-table-keys';
 
 const HEAD_ID = `${TABLE_ID}-head`;
+const ONE_LINE_OF_TOOLS = 760;
 
 /** How the table stands to the detail beside it and to other screens. */
 export interface TablePlace {
@@ -34,12 +35,10 @@ export interface TablePlace {
   onClose: () => void;
 }
 
-// Worked out and not measured, so that the columns change in the same frame as the detail opens.
 function useTableLayout(besideDetail: boolean): TableLayout {
-  const { width, fontScale } = useWindowDimensions();
-  const { gutter } = useLayout();
+  const { fontScale } = useWindowDimensions();
   const language = useLanguage();
-  const room = width - sizes.rail - 2 * gutter - (besideDetail ? sizes.sidePanel : 0);
+  const room = useRoom(besideDetail);
   return useMemo(() => layOutTable(room, fontScale, language), [room, fontScale, language]);
 }
 
@@ -55,6 +54,8 @@ export function LineTable({
   const t = useStrings();
   const isOpen = openId !== undefined;
   const layout = useTableLayout(isOpen);
+  // Judged as if the detail were open, so that opening it does not push the rows down.
+  const toolsFit = useRoom(true) >= ONE_LINE_OF_TOOLS;
   const selection = useSelection();
   const search = useRef<TextInput>(null);
   const list = useRef<LegendListRef>(null);
@@ -108,11 +109,18 @@ export function LineTable({
           value={view.q}
           onChange={(q) => changeView({ q })}
           onLeave={() => focusById(TABLE_ID)}
+          placeholder={t(isOpen ? 'search.short' : 'search.long')}
+          style={toolsFit ? styles.searchBeside : styles.searchAbove}
         />
         <ChipStrip>
           <FilterChips contract={contract} view={view} onChange={changeView} />
           {FILTERS.some((name) => view[name].length > 0) && (
-            <Chip label={t('reset')} icon={X} onPress={() => changeView(EVERY_LINE)} />
+            <IconButton
+              label={t('reset')}
+              icon={FunnelX}
+              size={20}
+              onPress={() => changeView(EVERY_LINE)}
+            />
           )}
         </ChipStrip>
       </Row>
@@ -149,6 +157,8 @@ export function LineTable({
 
 const styles = StyleSheet.create({
   tools: { rowGap: space.xs },
+  searchBeside: { flexGrow: 1, flexBasis: 180 },
+  searchAbove: { width: '100%' },
   card: {
     flex: 1,
     overflow: 'hidden',

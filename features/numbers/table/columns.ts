@@ -27,12 +27,13 @@ interface Wish extends TableColumn {
 }
 
 const STATUS_WIDTHS: Record<Language, number> = { en: 100, uk: 128 };
+const SPEND_WIDTHS: Record<Language, number> = { en: 92, uk: 104 };
 
 /** In the order that they are given room. */
 const wishes = (language: Language): Wish[] => [
   { key: 'number', width: 140, share: 1 },
   { key: 'status', width: STATUS_WIDTHS[language], share: 0 },
-  { key: 'spend', width: 92, share: 0 },
+  { key: 'spend', width: SPEND_WIDTHS[language], share: 0 },
   { key: 'label', width: 148, share: 6 },
   { key: 'tariff', width: 116, share: 2 },
   { key: 'costCentre', width: 100, share: 2 },
