@@ -58,11 +58,11 @@ test('acceptance 10: the manager sets needsInfo with a comment, and the app show
   await expect(page.getByRole('link', { name: /^(Requests|More), unread/ })).toHaveCount(0);
   await expectFinished(page, 'request');
 
-  await page.getByLabel('Message').fill('Here it is.');
+  await page.getByRole('textbox', { name: 'Message' }).fill('Here it is.');
   await attach(page, { 'consent.png': consent });
   await button(page, 'Send reply').click();
   await expect(entry(page, 'Here it is.')).toContainText('In progress');
-  await expect(page.getByLabel('Message')).toHaveValue('');
+  await expect(page.getByRole('textbox', { name: 'Message' })).toHaveValue('');
 
   const [viewer] = await Promise.all([
     desk.waitForEvent('popup'),

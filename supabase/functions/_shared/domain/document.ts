@@ -22,7 +22,7 @@ export const documentSummarySchema = z.object({
 });
 
 /** Where the reader stands with signing. The last two are null without a code that still works. */
-export const signingSchema = z.object({
+const signingSchema = z.object({
   attemptsLeft: z.int(),
   lockedUntil: z.string().nullable(),
   codeExpiresAt: z.string().nullable(),

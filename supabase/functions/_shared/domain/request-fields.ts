@@ -44,7 +44,7 @@ export const requestFieldsSchema = z.object({
   newValue: requiredText(500),
   topic: requiredText(100),
 });
-export type RequestFields = z.infer<typeof requestFieldsSchema>;
+type RequestFields = z.infer<typeof requestFieldsSchema>;
 export type FieldName = keyof RequestFields;
 
 /** The fields as a filed request keeps them, with names in place of ids. */
@@ -57,4 +57,3 @@ export const requestDetailsSchema = requestFieldsSchema
     contactPhone: z.string(),
   })
   .partial();
-export type RequestDetails = z.infer<typeof requestDetailsSchema>;
