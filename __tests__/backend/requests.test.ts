@@ -141,15 +141,13 @@ test('only the company’s manager sets a status, and only its coordinators repl
   const managerId = (await manager.rpc('my_profile')).id;
   const direct = await Promise.all([
     api.client.from('requests').update({ status: 'done' }).eq('id', id),
-    api.client
-      .from('request_entries')
-      .insert({
-        request_id: id,
-        company_id: company.id,
-        manager_id: managerId,
-        author_name: 'Roman',
-        text: 'Approved',
-      }),
+    api.client.from('request_entries').insert({
+      request_id: id,
+      company_id: company.id,
+      manager_id: managerId,
+      author_name: 'Roman',
+      text: 'Approved',
+    }),
     api.client.rpc('set_request_status', {
       p_manager_id: managerId,
       p_key: randomUUID(),

@@ -79,7 +79,7 @@ export function LinesField({ label, error, value, onChange }: LinesFieldProps): 
       {open && (
         <Sheet
           title={label}
-          subtitle={count}
+          subtitle={chosen.length > 0 ? count : undefined}
           footer={<Button label={common('done')} onPress={close} />}
           onClose={close}
         >
