@@ -1,4 +1,4 @@
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { Redirect, useRoute } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { useSession } from '@/context/session';
@@ -12,7 +12,8 @@ import { useStrings } from '../locales';
 
 export function SignInScreen(): ReactNode {
   const session = useSession();
-  const { next } = useLocalSearchParams();
+  // useLocalSearchParams would decode it a second time, and lose a + or & in its own query.
+  const { next }: { next?: unknown } = useRoute().params ?? {};
   const [{ email, sent }, setStep] = useState({ email: '', sent: false });
   usePageTitle(useStrings()('signIn'));
 
