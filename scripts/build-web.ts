@@ -14,9 +14,11 @@ void generateSW({
   globPatterns: ['**/*.{html,js,css,woff2,png,ico,webmanifest}'],
   swDest: `${outputDir}/sw.js`,
   navigateFallback: '/index.html',
+  navigateFallbackDenylist: [/^\/robots\.txt$/],
   maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
   inlineWorkboxRuntime: true,
   sourcemap: false,
-  skipWaiting: true,
+  // A new release waits to be called in, so that an open page can still load the old one's chunks.
+  skipWaiting: false,
   clientsClaim: true,
 }).then(({ count }) => console.log(`The service worker holds ${count} files.`));
