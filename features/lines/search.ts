@@ -13,6 +13,8 @@ const WHOLE_NUMBER =
   /([+(]*\b(?:(?:(?:00)?3[ -]?8[ (.-]*)?0(?:[ ().-]*\d){9}|[3-9]\d[ ).-]*\d{3}(?:[ .-]?\d\d){2})\b)/;
 /** Fewer digits than this beside a word belong to a label, as in "Courier 14". */
 const NUMBER_PART = /\d{4}/;
+/** Takes in 3,80501E+11, which is what a spreadsheet makes of a number. */
+const NUMBER_AMONG_WORDS = /[+(]*\d(?:[ ().,E+-]*\d){4,}/g;
 
 function plain(text: string): string {
   // Contacts apps wrap numbers in invisible marks, and word processors change spaces and dashes.
@@ -45,7 +47,7 @@ function brokenNumbers(text: string): string[] {
   return text
     .split(/[;\t\r\n]|,\s/)
     .map((piece) => piece.replace(/^[\s,]+|[\s,]+$/g, ''))
-    .filter((piece) => DIALLED.test(piece) || NUMBER_PART.test(piece));
+    .flatMap((piece) => (DIALLED.test(piece) ? piece : (piece.match(NUMBER_AMONG_WORDS) ?? [])));
 }
 
 /** The entries of a list of numbers, as typed. Empty if the text is not such a list. */
@@ -66,7 +68,8 @@ function matcher(text: string): (line: Searchable) => boolean {
   if (listed.size > 0) return (line) => listed.has(line.msisdn);
 
   const typed = nameKey(text);
-  if (DIALLED.test(typed)) {
+  // A lone + or bracket is the start of a number, and must not empty the list for a moment.
+  if (DIALLED.test(typed) || /^[+(]$/.test(typed)) {
     const digits = digitsOf(typed);
     return (line) => line.msisdn.includes(digits) || labelKey(line).includes(typed);
   }
