@@ -116,6 +116,9 @@ test('a batch counts its results, offers each failure for one retry, and is its 
     ],
   });
 
+  expect((await allResults(api, batchId)).map(({ line }) => line.msisdn)).toEqual(
+    company.lines.map(({ msisdn }) => msisdn).sort(),
+  );
   const failures = await allResults(api, batchId, 'failed');
   const [one, other] = failures.map(({ line }) => line);
   expect(failures.map(({ error }) => error)).toEqual(['No answer', 'No answer']);

@@ -5,5 +5,6 @@ export { ReviewSheet } from './components/ReviewSheet';
 export { type Edit, operatorEditSchema, type Proposal } from './edit';
 export { LabelEditor } from './editors/LabelEditor';
 export { EDITOR_ICONS, type EditorKind, useEditorName } from './kinds';
+export { labelDrafts } from './label-drafts';
 export { resultSchema } from './result';
 export { useEditFlow } from './use-edit-flow';

@@ -28,22 +28,23 @@ export function useEditFlow({ book, lineIds, line, onSent }: Scope): EditFlow {
 
   const checked = <Preview extends ChangePreview>(preview: Preview): Preview =>
     line ? refuseIfSkipped(preview) : preview;
-  const ask = async (edit: Edit): Promise<Proposal> => checked(await propose(edit, lineIds, book));
+  const ask = async (edit: Edit, ids: string[]): Promise<Proposal> =>
+    checked(await propose(edit, ids, book));
 
-  const asking = useTask(ask, setProposal);
+  const asking = useTask((edit: Edit) => ask(edit, lineIds), setProposal);
   const sending = useWrite(
     async (agreed: Proposal, key) => {
       try {
         return checked(await carryOut(agreed, key));
       } catch (error) {
-        if (isRefusal(error, 'price_changed')) setProposal(await ask(agreed.edit));
+        if (isRefusal(error, 'price_changed')) setProposal(await ask(agreed.edit, agreed.lineIds));
         throw error;
       }
     },
-    ({ batchId }, { edit }) => {
+    ({ batchId, ...outcome }, agreed) => {
       if (batchId ?? line) onSent(batchId);
-      // Every line has dropped out since the preview. A new one says why.
-      else asking.run(edit);
+      // Every line has dropped out since the preview, and the outcome says why.
+      else setProposal({ ...agreed, ...outcome });
     },
   );
 
@@ -52,7 +53,6 @@ export function useEditFlow({ book, lineIds, line, onSent }: Scope): EditFlow {
     task: asking.busy || asking.error ? asking : sending,
     review: asking.run,
     confirm() {
-      asking.clearError();
       if (proposal) sending.run(proposal);
     },
     withdraw() {

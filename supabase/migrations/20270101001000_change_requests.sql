@@ -187,6 +187,7 @@ begin
     )
     select v_company, v_batch, line_id, v_type, payload, before, monthly_difference, one_time_fee
     from unnest(p_plan) where refusal is null
+    order by (select l.msisdn collate "C" from public.lines l where l.id = line_id)
     returning id, line_id, before, payload
   ), logged as (
     insert into public.events (

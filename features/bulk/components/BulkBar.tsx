@@ -15,15 +15,12 @@ import { colors, radius, shadows, sizes, space } from '@/lib/theme';
 import { useStrings } from '../locales';
 import { Reach } from './Reach';
 
-const ALWAYS_OFFERED: EditorKind[] = [
-  'tariff',
-  'service',
-  'block',
-  'forwarding',
-  'monthlyLimit',
-  'costCentre',
-  'suspend',
-];
+/** A phone shows four actions without scrolling, and Suspend is one of the four most wanted. */
+function offeredActions(wide: boolean, anySuspended: boolean): EditorKind[] {
+  const status: EditorKind[] = anySuspended ? ['suspend', 'resume'] : ['suspend'];
+  const rarer: EditorKind[] = ['forwarding', 'monthlyLimit', 'costCentre'];
+  return ['tariff', 'service', 'block', ...(wide ? [...rarer, ...status] : [...status, ...rarer])];
+}
 
 interface BulkBarProps {
   lineIds: string[];
@@ -49,7 +46,7 @@ export function BulkBar({ lineIds, onClear, compact }: BulkBarProps): ReactNode 
   }
 
   const anySuspended = lineIds.some((id) => stored?.book.byId.get(id)?.status === 'suspended');
-  const actions = [...ALWAYS_OFFERED, ...(anySuspended ? ['resume' as const] : [])].map((kind) => (
+  const actions = offeredActions(wide, anySuspended).map((kind) => (
     <Touchable
       key={kind}
       feedback="glow"
@@ -66,16 +63,23 @@ export function BulkBar({ lineIds, onClear, compact }: BulkBarProps): ReactNode 
 
   return (
     <Column role="toolbar" aria-label={t('bar')} style={styles.bar}>
-      <Row spread style={styles.head}>
+      <Row spread wrap style={styles.head}>
         <Text variant="strong" color="onNavy" aria-live="polite" style={styles.count}>
           {t('selected', { count: lineIds.length })}
         </Text>
         {wide && (
-          <Row grow wrap style={styles.wrapped}>
+          <Row wrap style={styles.wrapped}>
             {actions}
           </Row>
         )}
-        <IconButton icon={X} size={20} color="onNavy" label={t('clear')} onPress={onClear} />
+        <IconButton
+          icon={X}
+          size={20}
+          color="onNavy"
+          label={t('clear')}
+          onPress={onClear}
+          style={styles.clear}
+        />
       </Row>
       {!wide && (
         <ScrollView
@@ -113,9 +117,10 @@ const styles = StyleSheet.create({
     backgroundColor: colors.navy,
     boxShadow: shadows.raised,
   },
-  head: { paddingLeft: space.lg + space.xs, paddingRight: space.xs },
-  count: { flexShrink: 0 },
-  wrapped: { justifyContent: 'flex-end', gap: 0 },
+  head: { rowGap: 0, paddingLeft: space.md, paddingRight: sizes.touch + space.xs },
+  clear: { position: 'absolute', top: 0, right: space.xs },
+  count: { paddingHorizontal: space.sm, paddingVertical: space.md },
+  wrapped: { maxWidth: '100%', gap: 0 },
   strip: { gap: space.xs, paddingHorizontal: space.md, paddingBottom: space.sm },
   action: {
     minHeight: sizes.touch,

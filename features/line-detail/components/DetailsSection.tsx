@@ -7,13 +7,14 @@ import { ListRow, Section } from '@/components/ui';
 import { useAccounts } from '@/features/accounts';
 import { EDITOR_ICONS, type EditorKind, useEditorName } from '@/features/line-editors';
 import { useOnline } from '@/lib/data';
-import { useFormat } from '@/lib/i18n';
+import { useCommonStrings, useFormat } from '@/lib/i18n';
 import { formatAccountNumber } from '@domain/account';
 import { FACT_NAMES } from '@domain/change-wording';
 import { SIM_TYPE_NAMES } from '@domain/line';
 
 import { useStrings } from '../locales';
 import type { OpenLine } from '../store';
+import { lockedRow } from './locked-row';
 import { RowGroup } from './Surfaces';
 
 interface DetailsSectionProps extends OpenLine {
@@ -23,6 +24,7 @@ interface DetailsSectionProps extends OpenLine {
 /** The company's own notes, which a line takes in any state, and the operator's facts. */
 export function DetailsSection({ line, onEdit }: DetailsSectionProps): ReactNode {
   const t = useStrings();
+  const common = useCommonStrings();
   const format = useFormat();
   const editorName = useEditorName();
   const online = useOnline();
@@ -33,7 +35,7 @@ export function DetailsSection({ line, onEdit }: DetailsSectionProps): ReactNode
       icon={EDITOR_ICONS[kind]}
       title={editorName(kind)}
       subtitle={value ?? t('notSet')}
-      disabled={!online}
+      {...lockedRow(online ? undefined : common('offline.noChanges'))}
       onPress={() => onEdit(kind)}
     />
   );

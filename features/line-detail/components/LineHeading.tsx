@@ -1,14 +1,17 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import type { View } from 'react-native';
 
 import { Column, IconButton, Row, Text } from '@/components/ui';
-import { LabelEditor } from '@/features/line-editors';
+import { labelDrafts, LabelEditor } from '@/features/line-editors';
 import { lineName, StatusBadge } from '@/features/lines';
 import { useOnline } from '@/lib/data';
 import { formatPhone } from '@domain/phone';
 
 import { useStrings } from '../locales';
 import type { OpenLine } from '../store';
+
+const LONG_NAME = 24;
 
 interface LineHeadingProps extends Pick<OpenLine, 'line' | 'book'> {
   /** In a phone's top bar, where the name is the screen's heading. */
@@ -20,7 +23,15 @@ interface LineHeadingProps extends Pick<OpenLine, 'line' | 'book'> {
 export function LineHeading({ line, book, onNavy = false, actions }: LineHeadingProps): ReactNode {
   const t = useStrings();
   const online = useOnline();
-  const [editing, setEditing] = useState(false);
+  const [editing, setEditing] = useState(() => labelDrafts.has(line.id));
+  const pencil = useRef<View>(null);
+  const wasEditing = useRef(false);
+  useEffect(() => {
+    // The field held the keyboard's focus, which would otherwise fall back to the top of the page.
+    if (wasEditing.current && !editing) pencil.current?.focus();
+    wasEditing.current = editing;
+  }, [editing]);
+
   const [ink, faint] = onNavy ? (['onNavy', 'onNavyMuted'] as const) : (['text', 'muted'] as const);
 
   return (
@@ -30,10 +41,15 @@ export function LineHeading({ line, book, onNavy = false, actions }: LineHeading
       ) : (
         <Row top gap="xs">
           <Row grow gap="xs">
-            <Text variant="title" color={ink} level={onNavy ? 1 : 2}>
+            <Text
+              variant={lineName(line).length > LONG_NAME ? 'heading' : 'title'}
+              color={ink}
+              level={onNavy ? 1 : 2}
+            >
               {lineName(line)}
             </Text>
             <IconButton
+              ref={pencil}
               icon={Pencil}
               size={18}
               color={onNavy ? 'onNavyMuted' : 'navy'}

@@ -21,7 +21,13 @@ function OperationNotice({ operation, catalogue }: OperationNoticeProps): ReactN
   const format = useFormat();
   const change = format.pick(CHANGE_NAMES[operation.type]);
   if (operation.error !== null) {
-    return <Notice tone="danger" title={t('result.failed', { change })} text={operation.error} />;
+    return (
+      <Notice
+        tone="danger"
+        title={t('result.failed', { change })}
+        text={`${operation.error}\n${format.moment(operation.at)}`}
+      />
+    );
   }
   const asked = wordChange(operation, catalogue, format.language)
     .map(({ name, after }) => `${name}: ${after}`)

@@ -1,5 +1,5 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import type { ReactNode } from 'react';
+import type { Dispatch, ReactNode, SetStateAction } from 'react';
 
 import { Loaded } from '@/components/status';
 import { EmptyState, Skeleton, SkeletonRows } from '@/components/ui';
@@ -24,12 +24,13 @@ export type OpenSheet = EditorKind | 'history' | null;
 
 interface SheetState {
   sheet: OpenSheet;
-  onSheet: (sheet: OpenSheet) => void;
+  onSheet: Dispatch<SetStateAction<OpenSheet>>;
 }
 
 function Sections({ sheet, onSheet, ...open }: OpenLine & SheetState): ReactNode {
   const { line, book, catalogue, detail } = open;
-  const close = (): void => onSheet(null);
+  // A slow save can end after its sheet has given way to another.
+  const close = (): void => onSheet((current) => (current === sheet ? null : current));
   useAnnounceDone(detail.data?.operations);
   return (
     <>

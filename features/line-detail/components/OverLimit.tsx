@@ -12,10 +12,16 @@ import { CHANGE_NAMES } from '@domain/change-wording';
 import { useStrings } from '../locales';
 import type { OpenLine } from '../store';
 
-/** The costly extras go first, so that one tap does not leave someone without a phone. */
-const STEPS: { name: 'extras' | 'rest'; blocks: BlockId[] }[] = [
-  { name: 'extras', blocks: ['internationalCalls', 'roaming', 'premiumSms'] },
-  { name: 'rest', blocks: ['outgoingCalls', 'data'] },
+interface Step {
+  name: 'extras' | 'rest';
+  blocks: BlockId[];
+  start: 'send' | 'review';
+}
+
+/** One tap blocks the costly extras. Leaving someone without a phone is confirmed first. */
+const STEPS: Step[] = [
+  { name: 'extras', blocks: ['internationalCalls', 'roaming', 'premiumSms'], start: 'send' },
+  { name: 'rest', blocks: ['outgoingCalls', 'data'], start: 'review' },
 ];
 
 export function OverLimit({ line, book, catalogue }: OpenLine): ReactNode {
@@ -26,13 +32,16 @@ export function OverLimit({ line, book, catalogue }: OpenLine): ReactNode {
     book,
     line,
     lineIds: [line.id],
-    onSent: () => showToast(t('overLimit.sent'), 'neutral'),
+    onSent() {
+      flow.withdraw();
+      showToast(t('overLimit.sent'), 'neutral');
+    },
   });
   const excess = line.monthSpend - (line.monthlyLimit ?? 0);
   const step = STEPS.find(({ blocks }) => blocks.some((id) => !line.serviceIds.includes(id)));
 
-  function block(ids: BlockId[]): void {
-    flow.send({ type: 'block', services: Object.fromEntries(ids.map((id) => [id, true])) });
+  function block({ blocks, start }: Step): void {
+    flow[start]({ type: 'block', services: Object.fromEntries(blocks.map((id) => [id, true])) });
   }
 
   return (
@@ -54,7 +63,7 @@ export function OverLimit({ line, book, catalogue }: OpenLine): ReactNode {
             label={t(`overLimit.${step.name}.action`)}
             busy={flow.task.busy}
             disabled={!online}
-            onPress={() => block(step.blocks)}
+            onPress={() => block(step)}
           />
           <Text variant="caption" color="muted" align="center">
             {t(`overLimit.${step.name}.covers`)}

@@ -48,7 +48,12 @@ function LinePanel({ lineId, onClose }: LineDetailPanelProps): ReactNode {
       <View style={styles.heading}>
         {open ? <LineHeading line={open.line} book={open.book} actions={actions} /> : actions}
       </View>
-      <ScrollView tabIndex={0} style={styles.scroller} contentContainerStyle={styles.content}>
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        style={styles.scroller}
+        contentContainerStyle={styles.content}
+      >
         <LineSections from={loadable} sheet={sheet} onSheet={setSheet} />
       </ScrollView>
       {open && (

@@ -20,15 +20,18 @@ interface ReviewProps {
 /** The confirm step: what changes, on which lines and at what price. */
 export function Review({ proposal, catalogue, line, children }: ReviewProps): ReactNode {
   const t = useStrings();
+  const { edit, accepted, price } = proposal;
+  // The catalogue does not say what a suspended line is charged, and 0.00 would be a guess.
+  const priced = edit.type !== 'suspend' && edit.type !== 'resume';
   return (
     <>
-      <EditSummary edit={proposal.edit} catalogue={catalogue} line={line} />
+      <EditSummary edit={edit} catalogue={catalogue} line={line} />
       {children}
-      {proposal.edit.type !== 'notes' && proposal.accepted > 0 && (
+      {edit.type !== 'notes' && accepted > 0 && (
         <>
-          <PriceSummary price={proposal.price} />
+          {priced && <PriceSummary price={price} />}
           <Text variant="caption" color="muted">
-            {t('takesEffect')}
+            {t('takesEffect')} {t(priced ? 'taxesIncluded' : 'byContract')}
           </Text>
         </>
       )}

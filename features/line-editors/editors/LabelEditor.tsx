@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { z } from 'zod';
@@ -17,6 +17,7 @@ import type { Line } from '@domain/line';
 import { labelSchema } from '@domain/notes';
 
 import { ChangedMeanwhile } from '../components/ChangedMeanwhile';
+import { labelDrafts } from '../label-drafts';
 import { useStrings } from '../locales';
 import { useEditFlow } from '../use-edit-flow';
 
@@ -34,11 +35,18 @@ export function LabelEditor({ line, book, onNavy, onClose }: LabelEditorProps): 
   const t = useStrings();
   const common = useCommonStrings();
   const online = useOnline();
-  const { task, send } = useEditFlow({ book, line, lineIds: [line.id], onSent: onClose });
+  const [draft] = useState(() => labelDrafts.get(line.id));
+
+  function close(): void {
+    labelDrafts.delete(line.id);
+    onClose();
+  }
+
+  const { task, send } = useEditFlow({ book, line, lineIds: [line.id], onSent: close });
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
     mode: 'onChange',
-    defaultValues: { label: line.label ?? '' },
+    defaultValues: { label: draft ?? line.label ?? '' },
   });
   const submit = handleSubmit((notes) => {
     if (online) send({ type: 'notes', notes, seen: { label: line.label } });
@@ -47,7 +55,7 @@ export function LabelEditor({ line, book, onNavy, onClose }: LabelEditorProps): 
   return (
     <Column gap="sm">
       <FormField
-        autoFocus
+        autoFocus={draft === undefined}
         control={control}
         name="label"
         onNavy={onNavy}
@@ -55,8 +63,9 @@ export function LabelEditor({ line, book, onNavy, onClose }: LabelEditorProps): 
         placeholder={t('label.placeholder')}
         autoComplete="off"
         enterKeyHint="done"
+        onChangeText={(text) => labelDrafts.set(line.id, text)}
         onSubmitEditing={submit}
-        onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && onClose()}
+        onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && close()}
         accessory={
           <>
             {task.busy ? (
@@ -68,7 +77,7 @@ export function LabelEditor({ line, book, onNavy, onClose }: LabelEditorProps): 
             ) : (
               <IconButton icon={Check} label={common('save')} disabled={!online} onPress={submit} />
             )}
-            <IconButton icon={X} label={common('cancel')} onPress={onClose} />
+            <IconButton icon={X} label={common('cancel')} onPress={close} />
           </>
         }
       />
