@@ -1,0 +1,73 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+
+import { createCompany, settlePending } from '@/dev/fixtures/company';
+
+import { apiAs } from '../support/api';
+import { fill, launch, press, setOnline } from '../support/native';
+
+const sees = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
+
+test('a number is labelled, changed and suspended from its own screen', async () => {
+  const company = await createCompany();
+  const [line] = company.lines;
+  await launch(`/numbers/${line.id}`, company.email);
+
+  await press(/^Tariff/);
+  await press(/^Business Pro/, 'radio');
+  await press('Continue');
+  await sees('+150.00 UAH');
+  await press('Confirm');
+  await sees('Waiting for the operator');
+
+  await press('Edit label');
+  await fill('Label', 'Warehouse phone');
+  const colleague = await apiAs(company.email);
+  const rows = [{ lineId: line.id, notes: { label: 'Gate' } }];
+  await colleague.write('saveNotes', { kind: 'notes', rows });
+  await settlePending(company);
+  await sees('While you were editing, this was changed to “Gate”.');
+  await sees('Tariff change confirmed');
+  await press('Save');
+  expect(await screen.findByRole('heading', { name: 'Warehouse phone' })).toBeOnTheScreen();
+
+  await press(/^Forwarding/);
+  await press('Always', 'switch');
+  await fill('Forward all calls to', line.msisdn.slice(3));
+  await press('Save');
+  await sees('A number cannot forward calls to itself');
+  await press('Close');
+  await press('Discard');
+
+  await press('Suspend');
+  await press('On leave', 'radio');
+  const [inSheet] = screen.getAllByRole('button', { name: 'Suspend' });
+  fireEvent.press(inSheet);
+  await sees('Pending');
+  expect(await settlePending(company)).toMatchObject([{ payload: { reason: 'leave' } }]);
+  expect(await screen.findByRole('button', { name: 'Resume' })).toBeEnabled();
+  expect(screen.getByRole('button', { name: /^Tariff/ })).toBeDisabled();
+
+  await setOnline(false);
+  expect(await screen.findByRole('button', { name: 'Resume', disabled: true })).toBeOnTheScreen();
+});
+
+test('several numbers are blocked at once, and the failures are retried', async () => {
+  const company = await createCompany({ lines: [{}, {}, { services: ['roaming'] }] });
+  await launch('/numbers?select=all', company.email);
+  await press('Blocking');
+  fireEvent.press(
+    within(await screen.findByLabelText('Roaming')).getByRole('radio', { name: 'Block' }),
+  );
+  await press('Continue');
+  await sees('2 numbers will change');
+  await sees('It is already set this way');
+  await press('Confirm');
+  await sees('0 of 2 done');
+
+  await settlePending(company, 'The switch did not answer');
+  await press('Retry failed');
+  await press('Confirm');
+  await sees('2 numbers are waiting for the operator');
+  await settlePending(company);
+  await sees('2 of 2 done');
+});
