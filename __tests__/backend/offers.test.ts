@@ -1,7 +1,9 @@
+import { sql } from '@/dev/backend/database';
 import { operator } from '@/dev/backend/operator';
 import { createCompany, refeedLine, settlePending } from '@/dev/fixtures/company';
 import { createOffer } from '@/dev/fixtures/sales';
 import { kyivDay } from '@domain/kyiv-time';
+import { monthlyFeeOf } from '@domain/line-fees';
 import { shiftDays } from '@domain/period';
 
 import { apiAs } from '../support/api';
@@ -20,7 +22,7 @@ async function customer(lines = 1) {
     request,
     activate: (offer, on = company.lines) => request(on, { type: 'offer', offerId: offer.id }),
     catalogue: async () => (await api.rpc('offer_catalogue')).offers,
-    activeOn: async (line) => (await api.rpc('offers_of_line', { p_line_id: line.id })).offers,
+    activeOn: async (line) => (await api.line(line)).offers,
   };
 }
 
@@ -53,7 +55,9 @@ test('a tariff offer reaches the eligible lines, once each, at the price shown',
 
   await settlePending(company);
   expect((await api.line(lines[0])).tariffId).toBe('pro');
-  expect(await activeOn(lines[0])).toMatchObject([{ id: offer.id, endsAt: expect.any(String) }]);
+  expect(await activeOn(lines[0])).toMatchObject([
+    { terms: { id: offer.id }, endsAt: expect.any(Number) },
+  ]);
   expect(await reasons(activate(offer, [lines[0]]))).toEqual(['offer_active']);
   const discount = await createOffer(company, 'discount');
   expect(await reasons(activate(discount, [lines[0]]))).toEqual(['offer_not_combined']);
@@ -77,11 +81,52 @@ test('a refused bundle can be tried again, and ends when its service is turned o
   expect((await activate(offer)).price.monthlyDifference).toBe(9000);
   await settlePending(company);
   expect((await api.line(lines[0])).serviceIds).toEqual(['europe']);
-  expect(await activeOn(lines[0])).toMatchObject([{ id: offer.id, endsAt: null }]);
+  expect(await activeOn(lines[0])).toMatchObject([{ terms: { id: offer.id }, endsAt: null }]);
 
   await request([lines[0]], { type: 'service', services: { europe: false } });
   await settlePending(company);
   expect(await activeOn(lines[0])).toEqual([]);
+});
+
+test('a change is priced from what the line pays under its offers, as they were agreed', async () => {
+  const { company, lines, api, activate } = await customer([{}, { services: ['voicemail'] }, {}]);
+  const offers = await Promise.all([
+    createOffer(company, 'tariff', { durationMonths: 1 }),
+    createOffer(company, 'discount'),
+    createOffer(company, 'bundle'),
+  ]);
+  for (const [index, offer] of offers.entries()) await activate(offer, [lines[index]]);
+  await operator('feedOffers', { rows: [{ ...offers[0], monthlyFee: 29_000 }] });
+  await settlePending(company);
+
+  const catalogue = await api.rpc('catalogue');
+  const synced = await Promise.all(lines.map(api.line));
+  const onDevice = (now) => synced.map((line) => monthlyFeeOf(line, catalogue, now));
+  const onServer = async ({ id }) =>
+    (
+      await sql(
+        'select (tariff_fee + services_fee)::int as fee from private.line_fees where line_id = $1',
+        [id],
+      )
+    )[0].fee;
+  const fees = [24_000, 12_750 + 1500, 15_000 + 9000];
+  expect(onDevice(Date.now())).toEqual(fees);
+  expect(await Promise.all(lines.map(onServer))).toEqual(fees);
+
+  const toMax = { type: 'tariff', tariffId: 'max' };
+  const difference = async (on, change) =>
+    (await api.invoke('previewChange', { lineIds: on.map((it) => it.id), change })).price
+      .monthlyDifference;
+  expect(await difference([lines[0]], toMax)).toBe(50_000 - 24_000);
+  expect(await difference(lines, toMax)).toBe(3 * 50_000 - 24_000 - 12_750 - 15_000);
+  expect(await difference(lines, { type: 'service', services: { europe: false } })).toBe(-9000);
+  await expect(api.change([lines[0]], toMax, { monthlyDifference: 20_000 })).rejects.toMatchObject({
+    code: 'price_changed',
+  });
+
+  expect(onDevice(synced[0].offers[0].endsAt)).toEqual([30_000, ...fees.slice(1)]);
+  await sql('update line_offers set ends_at = now() where line_id = $1', [lines[0].id]);
+  expect(await difference([lines[0]], toMax)).toBe(50_000 - 30_000);
 });
 
 test('an offer takes turns with a change of tariff or of its own service', async () => {

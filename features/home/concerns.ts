@@ -3,6 +3,7 @@ import sumBy from 'lodash/sumBy';
 import { isOverLimit, isUnused } from '@/features/lines';
 import type { Catalogue } from '@domain/catalogue';
 import type { Line } from '@domain/line';
+import { monthlyFeeOf } from '@domain/line-fees';
 import type { Kopecks } from '@domain/money';
 
 import type { UnfinishedChanges } from './api';
@@ -25,13 +26,10 @@ export function tallyOverLimit(lines: Line[]): Tally {
 }
 
 /** The amount is a month of their tariffs and services. */
-export function tallyUnused(lines: Line[], { tariffs, services }: Catalogue, now: number): Tally {
-  const monthly = services.filter((service) => service.feePeriod === 'month');
+export function tallyUnused(lines: Line[], catalogue: Catalogue, now: number): Tally {
   return tally(
     lines.filter((line) => isUnused(line, now)),
-    ({ tariffId, serviceIds }) =>
-      (tariffs.find(({ id }) => id === tariffId)?.monthlyFee ?? 0) +
-      sumBy(monthly, ({ id, fee }) => (serviceIds.includes(id) ? fee : 0)),
+    (line) => monthlyFeeOf(line, catalogue, now),
   );
 }
 

@@ -22,6 +22,11 @@ export interface Proposal extends ChangePreview {
   lineIds: string[];
 }
 
+export function reachedLineIds({ lineIds, skipped }: Proposal): string[] {
+  const leftOut = new Set(Object.values(skipped).flat());
+  return lineIds.filter((id) => !leftOut.has(id));
+}
+
 /** Notes cost nothing and suit a line in any state, so the device's copy is enough to go by. */
 function previewNotes(notes: Notes, lineIds: string[], book: LineBook): ChangePreview {
   const names = Object.keys(notes) as (keyof Notes)[];

@@ -2,7 +2,7 @@ export { EditSummary } from './components/EditSummary';
 export { LineEditor } from './components/LineEditor';
 export { ResultRow } from './components/ResultRow';
 export { ReviewSheet } from './components/ReviewSheet';
-export { type Edit, operatorEditSchema, type Proposal } from './edit';
+export { type Edit, operatorEditSchema, type Proposal, reachedLineIds } from './edit';
 export { LabelEditor } from './editors/LabelEditor';
 export { EDITOR_ICONS, type EditorKind, useEditorName } from './kinds';
 export { labelDrafts } from './label-drafts';

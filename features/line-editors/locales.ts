@@ -19,7 +19,18 @@ export const useStrings = defineStrings('lineEditors', {
     leave: 'Leave',
     changedTo: 'While you were editing, this was changed to “{{value}}”.',
     cleared: 'While you were editing, this was cleared.',
-    fee: { month: '{{fee}} a month', once: '{{fee}} once', free: 'Free' },
+    fee: {
+      month: '{{fee}} a month',
+      once: '{{fee}} once',
+      free: 'Free',
+      withOffer: '{{price}} with an offer',
+    },
+    endsOffer: {
+      title: 'This ends the offer “{{title}}”',
+      among_one: 'This ends the offer “{{title}}” on {{count, number}} number',
+      among_other: 'This ends the offer “{{title}}” on {{count, number}} numbers',
+      forGood: 'A number cannot take it again. The difference is counted from the offer’s price.',
+    },
     tariff: { current: 'Current', new: 'New', withdrawn: 'Current, no longer offered' },
     service: {
       on: 'Turn on',
@@ -94,7 +105,20 @@ export const useStrings = defineStrings('lineEditors', {
     leave: 'Як є',
     changedTo: 'Поки ви редагували, значення змінили на «{{value}}».',
     cleared: 'Поки ви редагували, значення видалили.',
-    fee: { month: '{{fee}} на місяць', once: '{{fee}} одноразово', free: 'Безкоштовно' },
+    fee: {
+      month: '{{fee}} на місяць',
+      once: '{{fee}} одноразово',
+      free: 'Безкоштовно',
+      withOffer: '{{price}} за пропозицією',
+    },
+    endsOffer: {
+      title: 'Це скасує пропозицію «{{title}}»',
+      among_one: 'Це скасує пропозицію «{{title}}» на {{count, number}} номері',
+      among_few: 'Це скасує пропозицію «{{title}}» на {{count, number}} номерах',
+      among_many: 'Це скасує пропозицію «{{title}}» на {{count, number}} номерах',
+      forGood:
+        'Підключити її до номера вдруге не можна. Різницю пораховано від ціни за пропозицією.',
+    },
     tariff: { current: 'Поточний', new: 'Новий', withdrawn: 'Поточний, архівний' },
     service: {
       on: 'Увімкнути',

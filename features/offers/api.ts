@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { rpc } from '@/lib/backend/calls';
 import { type ChangePreview, changePreviewSchema } from '@domain/change';
-import { type ActiveOffer, activeOfferSchema, type Offer, offerSchema } from '@domain/offer';
+import { type Offer, offerSchema } from '@domain/offer';
 
 export async function fetchOffers(): Promise<Offer[]> {
   return (await rpc('offer_catalogue', {}, z.object({ offers: z.array(offerSchema) }))).offers;
@@ -10,9 +10,4 @@ export async function fetchOffers(): Promise<Offer[]> {
 
 export function fetchEligibility(offerId: string): Promise<ChangePreview> {
   return rpc('offer_eligibility', { p_offer_id: offerId }, changePreviewSchema);
-}
-
-export async function fetchLineOffers(lineId: string): Promise<ActiveOffer[]> {
-  const schema = z.object({ offers: z.array(activeOfferSchema) });
-  return (await rpc('offers_of_line', { p_line_id: lineId }, schema)).offers;
 }

@@ -2,9 +2,9 @@ import { z } from 'zod';
 
 import { cached, createResource, type Loadable, useResource } from '@/lib/data';
 import type { ChangePreview } from '@domain/change';
-import { type ActiveOffer, type Offer, offerSchema } from '@domain/offer';
+import { type Offer, offerSchema } from '@domain/offer';
 
-import { fetchEligibility, fetchLineOffers, fetchOffers } from './api';
+import { fetchEligibility, fetchOffers } from './api';
 
 const topics = ['offers', 'lines'];
 
@@ -14,14 +14,9 @@ const offers = createResource({
   cache: () => cached('offers', z.array(offerSchema)),
 });
 const eligibility = createResource({ topics, fetch: fetchEligibility });
-const ofLine = createResource({ topics, fetch: fetchLineOffers });
 
 export const useOffers = (): Loadable<Offer[]> => useResource(offers());
 
 export function useEligibility(offerId: string): Loadable<ChangePreview> {
   return useResource(eligibility(offerId));
-}
-
-export function useLineOffers(lineId: string): Loadable<ActiveOffer[]> {
-  return useResource(ofLine(lineId));
 }

@@ -46,11 +46,12 @@ begin
   select * into wanted from public.tariffs where id = p_tariff_id and allowed_for_corporate;
   if not found then perform private.refuse(409, 'not_offered'); end if;
   return query
-  select c.line_id, coalesce(c.refusal, case when t.id = wanted.id then 'no_change' end),
-    jsonb_build_object('tariffId', wanted.id), jsonb_build_object('tariffId', t.id),
-    wanted.monthly_fee - t.monthly_fee, 0::bigint
-  from private.lines_for_change(p_company_id, p_line_ids, 'tariff') c
-  left join public.tariffs t on t.id = (c.line).tariff_id;
+  select c.line_id,
+    coalesce(c.refusal, case when (c.line).tariff_id = wanted.id then 'no_change' end),
+    jsonb_build_object('tariffId', wanted.id), jsonb_build_object('tariffId', (c.line).tariff_id),
+    wanted.monthly_fee - (select f.tariff_fee from private.line_fees f where f.line_id = c.line_id),
+    0::bigint
+  from private.lines_for_change(p_company_id, p_line_ids, 'tariff') c;
 end $$;
 
 create function private.plan_services(
@@ -77,8 +78,13 @@ begin
   from private.lines_for_change(p_company_id, p_line_ids, p_type, v_service_ids) c
   cross join lateral (
     select jsonb_object_agg(t.id, t.wanted) as after, jsonb_object_agg(t.id, not t.wanted) as before,
-      sum(case when t.wanted then t.fee else -t.fee end) filter (where t.fee_period = 'month')
-        as monthly,
+      sum(case
+        when not t.wanted then -(
+          select f.monthly_fee from private.service_fees f
+          where f.line_id = c.line_id and f.service_id = t.id
+        )
+        when t.fee_period = 'month' then t.fee
+      end) as monthly,
       sum(t.fee) filter (where t.wanted and t.fee_period = 'once') as once
     from toggles t
     where t.wanted <> (t.id = any (array(

@@ -23,7 +23,11 @@ begin
     ), words as (
       select count(*) = v_limit as more,
         coalesce(array_agg(distinct account_id), '{}') as accounts,
-        coalesce(array_agg(distinct tariff_id), '{}') as tariffs
+        coalesce(array_agg(distinct tariff_id), '{}') as tariffs,
+        array(
+          select distinct terms from private.offers_in_force
+          where line_id = any (array(select id from page))
+        ) as offers
       from page
     )
     select json_build_object(
@@ -39,6 +43,7 @@ begin
       'closed', array(select id from page where closed_at is not null),
       'accounts', w.accounts,
       'tariffs', w.tariffs,
+      'offers', w.offers,
       'rows', array(
         select json_build_array(
           l.id, l.msisdn, l.label, l.cost_centre, l.monthly_limit,
@@ -53,7 +58,15 @@ begin
           l.remaining_minutes, l.remaining_data_mb, l.remaining_sms,
           array(select s.service_id from public.line_services s where s.line_id = l.id and s.active),
           (select s.forwarding from private.line_settings s where s.line_id = l.id),
-          array(select o.type from public.operations o where o.line_id = l.id and o.state = 'pending')
+          array(select o.type from public.operations o where o.line_id = l.id and o.state = 'pending'),
+          array(
+            select json_build_array(
+              array_position(w.offers, o.terms) - 1, extract(epoch from o.since)::bigint,
+              extract(epoch from nullif(o.ends_at, 'infinity'))::bigint
+            )
+            from private.offers_in_force o where o.line_id = l.id and w.offers <> '{}'
+            order by o.since, o.offer_id
+          )
         )
         from page l where l.closed_at is null
       )

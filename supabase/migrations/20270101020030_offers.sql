@@ -31,6 +31,9 @@ create table public.offers (
 create table public.line_offers (
   line_id uuid not null references public.lines,
   offer_id text not null references public.offers,
+  company_id uuid not null,
+  -- As the coordinator agreed to them, whatever the operator makes of the offer later.
+  terms jsonb not null,
   -- The offer ends when the line leaves this tariff, or turns this service off.
   tariff_id text,
   service_id text,
@@ -39,14 +42,31 @@ create table public.line_offers (
   primary key (line_id, offer_id)
 );
 
--- An offer's audience names other companies, so clients read only through the functions below.
+-- An offer's audience names other companies, so clients read offers only through the functions below.
 alter table public.offers enable row level security;
 alter table public.line_offers enable row level security;
+
+create policy "own company" on public.line_offers for select to authenticated
+using (company_id = (select private.my_company_id()));
+
+create view private.offers_in_force with (security_invoker = true) as
+select * from public.line_offers where ends_at > now();
+
+grant select on public.line_offers, private.offers_in_force to authenticated;
 
 create function private.offers_for(p_company_id uuid) returns setof public.offers
 language sql stable as $$
   select * from public.offers where company_ids is null or p_company_id = any (company_ids)
 $$;
+
+-- A catalogue fee under an offer's terms, which are null where there is no offer.
+create function private.fee_under(p_terms jsonb, p_fee bigint) returns bigint
+language sql immutable parallel safe
+return coalesce(
+  (p_terms -> 'monthlyFee')::bigint,
+  p_fee - round(p_fee * (p_terms -> 'discountPercent')::int / 100.0)::bigint,
+  p_fee
+);
 
 -- Only one offer at a time lowers a tariff's fee, so the catalogue's fee is what the line pays now.
 create function private.plan_offer(p_company_id uuid, p_line_ids uuid[], p_offer_id text)
@@ -63,7 +83,10 @@ begin
   end if;
   v_payload := jsonb_strip_nulls(jsonb_build_object(
     'offer', jsonb_build_object(
-      'id', offer.id, 'title', private.in_both_languages(offer.title, offer.title_uk)
+      'id', offer.id, 'kind', offer.kind,
+      'title', private.in_both_languages(offer.title, offer.title_uk),
+      'serviceId', offer.service_id, 'monthlyFee', offer.monthly_fee,
+      'discountPercent', offer.discount_percent, 'durationMonths', offer.duration_months
     ),
     'tariffId', offer.tariff_id,
     'services', case offer.kind when 'bundle' then jsonb_build_object(offer.service_id, true) end
@@ -77,8 +100,8 @@ begin
       when t.id <> all (offer.eligible_tariff_ids) then 'offer_other_tariff'
       when held.active then 'offer_service_on'
       when offer.kind <> 'bundle' and exists (
-        select from public.line_offers other
-        where other.line_id = c.line_id and other.tariff_id is not null and other.ends_at > now()
+        select from private.offers_in_force other
+        where other.line_id = c.line_id and other.tariff_id is not null
       ) then 'offer_not_combined'
     end),
     v_payload,
@@ -88,9 +111,8 @@ begin
       else '{}'
     end,
     case offer.kind
-      when 'tariff' then offer.monthly_fee - t.monthly_fee
       when 'bundle' then offer.monthly_fee
-      else -round(t.monthly_fee * offer.discount_percent / 100.0)::bigint
+      else private.fee_under(v_payload -> 'offer', t.monthly_fee) - t.monthly_fee
     end,
     offer.one_time_fee
   from private.lines_for_change(p_company_id, p_line_ids, 'offer', array[offer.service_id]) c
@@ -141,31 +163,18 @@ begin
   ));
 end $$;
 
-create function public.offers_of_line(p_line_id uuid) returns jsonb
-language plpgsql stable security definer set search_path = '' as $$
-begin
-  perform private.require_open_line(private.require_company(), p_line_id);
-  return jsonb_build_object('offers', array(
-    select jsonb_build_object(
-      'id', o.id, 'kind', o.kind, 'title', private.in_both_languages(o.title, o.title_uk),
-      'since', taken.since, 'endsAt', nullif(taken.ends_at, 'infinity')
-    )
-    from public.line_offers taken join public.offers o on o.id = taken.offer_id
-    where taken.line_id = p_line_id and taken.ends_at > now()
-    order by taken.since, o.id
-  ));
-end $$;
-
-grant execute on function public.offer_catalogue, public.offer_eligibility, public.offers_of_line
-to authenticated;
+grant execute on function public.offer_catalogue, public.offer_eligibility to authenticated;
 
 create function private.settle_offers() returns trigger
 language plpgsql set search_path = '' as $$
 begin
-  insert into public.line_offers (line_id, offer_id, tariff_id, service_id, ends_at)
-  select l.id, offer.id,
+  insert into public.line_offers (
+    line_id, offer_id, company_id, terms, tariff_id, service_id, ends_at
+  )
+  select l.id, offer.id, l.company_id, o.payload -> 'offer',
     case when offer.kind <> 'bundle' then coalesce(offer.tariff_id, l.tariff_id) end,
-    offer.service_id, coalesce(now() + offer.duration_months * interval '1 month', 'infinity')
+    offer.service_id,
+    coalesce(now() + (o.payload #> '{offer,durationMonths}')::int * interval '1 month', 'infinity')
   from settled o
   join public.offers offer on offer.id = o.payload #>> '{offer,id}'
   join public.lines l on l.id = o.line_id

@@ -2,7 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 
 import { Column, Divider, Notice } from '@/components/ui';
-import type { Proposal } from '@/features/line-editors';
+import { type Proposal, reachedLineIds } from '@/features/line-editors';
 
 import { useStrings } from '../locales';
 import { LineGroup } from './LineGroup';
@@ -12,7 +12,6 @@ import { SkippedLines } from './SkippedLines';
 export function Reach({ proposal }: { proposal: Proposal }): ReactNode {
   const t = useStrings();
   const { lineIds, accepted, skipped } = proposal;
-  const leftOut = new Set(Object.values(skipped).flat());
   return (
     <Column>
       {accepted === 0 ? (
@@ -23,9 +22,9 @@ export function Reach({ proposal }: { proposal: Proposal }): ReactNode {
             icon={CircleCheck}
             iconColor="success"
             title={t('willChange', { count: accepted })}
-            lineIds={lineIds.filter((id) => !leftOut.has(id))}
+            lineIds={reachedLineIds(proposal)}
           />
-          {leftOut.size > 0 && <Divider />}
+          {accepted < lineIds.length && <Divider />}
         </>
       )}
       <SkippedLines skipped={skipped} />

@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
 
-import { Notice, Section } from '@/components/ui';
+import { Notice, Section, Text } from '@/components/ui';
 import { useEsimEntry } from '@/features/esim';
 import { useGoldenEntry } from '@/features/golden';
 import { EDITOR_ICONS, type EditorKind, useEditorName } from '@/features/line-editors';
+import { serverNow } from '@/lib/data';
+import { useFormat } from '@/lib/i18n';
+import { monthlyFeeOf } from '@domain/line-fees';
 
 import { useStrings } from '../locales';
 import type { OpenLine } from '../store';
@@ -22,8 +25,15 @@ export function ManageSection({ line, catalogue, onEdit }: ManageSectionProps): 
   const editorName = useEditorName();
   const whyLocked = useWhyLocked(line);
   const settings = useSettings(line, catalogue);
+  const fee = useFormat().money(monthlyFeeOf(line, catalogue, serverNow()));
+  // The contract, not the catalogue, sets what a line pays while it is out of service.
+  const fees = line.status === 'active' && (
+    <Text variant="caption" color="muted" align="right">
+      {t('fees', { fee })}
+    </Text>
+  );
   return (
-    <Section title={t('manage')}>
+    <Section title={t('manage')} action={fees}>
       {whyLocked && <Notice text={whyLocked} />}
       <RowGroup>
         {settings.map(({ type, current }) => (

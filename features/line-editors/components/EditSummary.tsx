@@ -21,7 +21,7 @@ interface EditSummaryProps {
 export function EditSummary({ edit, catalogue, line }: EditSummaryProps): ReactNode {
   const t = useStrings();
   const format = useFormat();
-  const fee = useFee();
+  const fee = useFee(line);
 
   function tariffRow(id: string | undefined, role: 'current' | 'new'): ReactNode {
     const tariff = catalogue.tariffs.find((it) => it.id === id);

@@ -8,6 +8,7 @@ import type { Line } from '@domain/line';
 import type { Proposal } from '../edit';
 import { useStrings } from '../locales';
 import { EditSummary } from './EditSummary';
+import { EndedOffers } from './EndedOffers';
 
 interface ReviewProps {
   proposal: Proposal;
@@ -29,6 +30,7 @@ export function Review({ proposal, catalogue, line, children }: ReviewProps): Re
       {children}
       {edit.type !== 'notes' && accepted > 0 && (
         <>
+          <EndedOffers proposal={proposal} catalogue={catalogue} />
           {priced && <PriceSummary price={price} />}
           <Text variant="caption" color="muted">
             {t('takesEffect')} {t(priced ? 'taxesIncluded' : 'byContract')}

@@ -35,7 +35,13 @@ export function TariffEditor(props: EditorProps): ReactNode {
             <RadioCard
               key={tariff.id}
               title={format.pick(tariff.name)}
-              subtitle={<Terms entry={tariff} note={tariff.id === currentId ? held : undefined} />}
+              subtitle={
+                <Terms
+                  entry={tariff}
+                  line={props.line}
+                  note={tariff.id === currentId ? held : undefined}
+                />
+              }
               checked={tariff.id === (chosenId ?? currentId)}
               onChange={() => setChosenId(tariff.id)}
             />

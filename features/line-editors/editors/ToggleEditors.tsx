@@ -71,7 +71,11 @@ export function ServicesEditor(props: EditorProps): ReactNode {
     .map((service) => ({
       service,
       subtitle: (
-        <Terms entry={service} note={service.available ? undefined : t('service.withdrawn')} />
+        <Terms
+          entry={service}
+          line={props.line}
+          note={service.available ? undefined : t('service.withdrawn')}
+        />
       ),
     }));
   return <ToggleEditor {...props} type="service" toggles={toggles} />;

@@ -4,6 +4,14 @@ import { packedLinesSchema, packLines, unpackLines } from './line-codec.ts';
 
 const text = fc.string({ unit: 'grapheme' });
 const count = fc.option(fc.nat());
+const moment = fc.nat().map((seconds) => seconds * 1000);
+// One offer can have been taken on different terms.
+const terms = fc.constantFrom(10, 15).map((discountPercent) => ({
+  id: 'loyal',
+  kind: 'discount',
+  title: { en: 'Loyalty', uk: 'Лояльність' },
+  discountPercent,
+}));
 const lines = fc.array(
   fc.record({
     id: fc.uuid(),
@@ -19,13 +27,14 @@ const lines = fc.array(
     iccid: fc.stringMatching(/^\d{20}$/),
     simLost: fc.boolean(),
     monthSpend: fc.maxSafeInteger(),
-    lastUsedAt: fc.option(fc.nat().map((seconds) => seconds * 1000)),
+    lastUsedAt: fc.option(moment),
     remainingMinutes: count,
     remainingDataMb: count,
     remainingSms: count,
     serviceIds: fc.subarray(['roaming', 'voicemail']),
     forwarding: fc.constantFrom({}, { noAnswer: { target: '+380442000100', delaySec: 20 } }),
     pending: fc.subarray(['tariff', 'block']),
+    offers: fc.array(fc.record({ terms, since: moment, endsAt: fc.option(moment) })),
   }),
 );
 

@@ -2,8 +2,8 @@ import { z } from 'zod';
 
 import { operationTypeSchema, suspendReasonSchema } from './change.ts';
 import { forwardingConditionSchema, forwardingRuleSchema } from './forwarding.ts';
-import { bilingualSchema } from './language.ts';
 import { lineStatusSchema, simTypeSchema } from './line.ts';
+import { agreedTermsSchema } from './offer.ts';
 
 /** The one vocabulary of an operation's payload and an event's before and after. */
 export const lineFactsSchema = z
@@ -19,7 +19,7 @@ export const lineFactsSchema = z
     simType: simTypeSchema,
     iccid: z.string(),
     eid: z.string(),
-    offer: z.object({ id: z.string(), title: bilingualSchema }),
+    offer: agreedTermsSchema.partial({ kind: true }),
     label: z.string().nullable(),
     costCentre: z.string().nullable(),
     monthlyLimit: z.int().nullable(),

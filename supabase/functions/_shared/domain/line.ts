@@ -4,6 +4,7 @@ import type { OperationType } from './change.ts';
 import type { Forwarding } from './forwarding.ts';
 import type { Bilingual } from './language.ts';
 import type { Kopecks } from './money.ts';
+import type { LineOffer } from './offer.ts';
 
 export const lineStatusSchema = z.enum(['active', 'suspended', 'pending', 'blocked']);
 export type LineStatus = z.infer<typeof lineStatusSchema>;
@@ -35,6 +36,8 @@ export interface Line {
   serviceIds: string[];
   forwarding: Forwarding;
   pending: OperationType[];
+  /** In force when synced. One can run out with no change to the line: see offersInForce. */
+  offers: LineOffer[];
 }
 
 export const STATUS_NAMES: Record<LineStatus, Bilingual> = {

@@ -25,8 +25,18 @@ export const offerSchema = z.discriminatedUnion('kind', [
 ]);
 export type Offer = z.infer<typeof offerSchema>;
 
-export const activeOfferSchema = namedSchema.extend({
-  since: z.string(),
-  endsAt: z.string().nullable(),
+/** What the coordinator agreed to. Later changes to the offer do not reach it. */
+export const agreedTermsSchema = namedSchema.extend({
+  serviceId: z.string().optional(),
+  monthlyFee: z.int().optional(),
+  discountPercent: z.int().optional(),
+  durationMonths: z.int().optional(),
 });
-export type ActiveOffer = z.infer<typeof activeOfferSchema>;
+export type AgreedTerms = z.infer<typeof agreedTermsSchema>;
+
+/** An offer that a line has taken. Times are milliseconds since the epoch. */
+export interface LineOffer {
+  terms: AgreedTerms;
+  since: number;
+  endsAt: number | null;
+}
