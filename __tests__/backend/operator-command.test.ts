@@ -46,13 +46,14 @@ async function succeed(...args) {
 
 /** The documented example, under refs and numbers that this database has not seen. */
 async function freshExample(managerEmail = '') {
-  const numbers = await unusedNumbers(3);
+  const numbers = await unusedNumbers(4);
   const mark = numbers[0].slice(-7);
   const files = readdirSync(EXAMPLES).map((name) => [
     name,
     readFileSync(join(EXAMPLES, name), 'utf8')
       .replace(/\b([CLT]-\d+|6100010\d|mill-10)\b/g, `$1-${mark}`)
       .replace(/\+38095111010(\d)/g, (_, digit) => numbers[digit - 1])
+      .replace('+380957777777', numbers[3])
       .replace('36000",', `$&${managerEmail}`),
   ]);
   return { files: Object.fromEntries(files), ref: `C-1001-${mark}`, numbers };
@@ -65,7 +66,7 @@ test('with the command alone, an operator brings in a company and serves it', as
 
   await succeed('staff', 'register', manager, '--name', 'Roman Savchenko', '--role', 'manager');
   expect(await succeed('load', folder)).toContain('transactions-2026-03.csv: 6 rows, 6 changes');
-  expect((await succeed('load', folder)).match(/, 0 changes/g)).toHaveLength(7);
+  expect((await succeed('load', folder)).match(/, 0 changes/g)).toHaveLength(8);
   await succeed('coordinator', 'register', email, '--name', 'Оксана Гнатюк', '--company', ref);
 
   const api = await apiAs(email);
@@ -79,6 +80,9 @@ test('with the command alone, an operator brings in a company and serves it', as
   const [first, second] = numbers.map((msisdn) => lines.find((line) => line.msisdn === msisdn));
   expect(first.forwarding).toEqual({ noAnswer: { target: '+380442000100', delaySec: 20 } });
   expect(second).toMatchObject({ label: 'Їдальня', monthlyLimit: 25_050, serviceIds: ['roaming'] });
+  expect(
+    await sql('select one_time_fee::int from golden_numbers where msisdn = $1', [numbers[3]]),
+  ).toEqual([{ one_time_fee: 2_500_000 }]);
 
   await api.change([second], { type: 'suspend' });
   await api.write('createEsim', { lineId: first.id, eid: '89049032123451234512345678901235' });
@@ -100,6 +104,7 @@ test('with the command alone, an operator brings in a company and serves it', as
 
   await succeed('coordinator', 'revoke', email);
   await expect(api.sync()).rejects.toMatchObject({ status: 401 });
+  expect(await succeed('staff', 'revoke', manager)).toBe(`Revoked ${manager}.\n`);
 });
 
 test('every file is checked before any is sent, and each problem has its place', async () => {

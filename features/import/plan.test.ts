@@ -85,6 +85,14 @@ test('one number twice is an error on both rows, unless they agree', async () =>
   });
 });
 
+test('a total under the table is passed over, but a number labelled so is not', async () => {
+  const rows = ['Підпис;Номер;Ліміт', 'Їдальня;0501234567;250,50'];
+  expect(await preview(csv(...rows, 'Разом:;;250,50'))).toEqual(clean(CANTEEN));
+  expect(await preview(csv(...rows, 'Разом;0501234568;'))).toEqual(
+    clean(CANTEEN, { msisdn: '+380501234568', label: 'Разом' }),
+  );
+});
+
 test('a blank cell or an equal value changes nothing', async () => {
   const header = 'Number,Label,Cost centre';
   expect(await preview(csv(header, '0501234569,Desk, '))).toEqual(

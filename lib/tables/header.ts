@@ -8,6 +8,8 @@ export const HEADER_WITHIN = 30;
 // Exports write ="0501234567" or '0501234567 to stop a spreadsheet reading digits as a number.
 const GUARDED_DIGITS = /^(?:="(\+?\d+)"|'(\+?\d+))$/;
 
+const TOTAL = /^((grand )?total|разом|[ву]сього|підсумок):?$/i;
+
 /** Null for a row with nothing in it. */
 export function toRow(values: string[], index: number): TableRow | null {
   const cells = values.map((value) => value.trim().replace(GUARDED_DIGITS, '$1$2').normalize());
@@ -16,7 +18,7 @@ export function toRow(values: string[], index: number): TableRow | null {
 
 export const filledCount = (row: TableRow): number => row.cells.filter(Boolean).length;
 
-/** Splits rows into the header and the data, and drops the titles above them. */
+/** Splits rows into the header and the data, and drops the titles above and the total below. */
 export function toTable(sheet: string | null, rows: TableRow[], shape: TableShape): Table {
   const known = (row: TableRow): number => new Set(row.cells.filter(shape.isHeading)).size;
   const isData = (row: TableRow): boolean => row.cells.some((cell) => shape.isValue?.(cell));
@@ -33,10 +35,12 @@ export function toTable(sheet: string | null, rows: TableRow[], shape: TableShap
   // Files that were joined end to end repeat their header.
   const repeatsHeader = ({ cells }: TableRow): boolean =>
     header.cells.every((heading, column) => heading === (cells[column] ?? ''));
+  const isTotal = (row: TableRow): boolean =>
+    row === rows.at(-1) && TOTAL.test(row.cells.find(Boolean) ?? '') && !isData(row);
   return {
     sheet,
     headings: header.cells,
     recognised: known(header),
-    rows: rows.filter((row) => row.number > header.number && !repeatsHeader(row)),
+    rows: rows.filter((row) => row.number > header.number && !repeatsHeader(row) && !isTotal(row)),
   };
 }

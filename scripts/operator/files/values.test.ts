@@ -3,15 +3,19 @@ import fc from 'fast-check';
 import { formatKyiv } from '@domain/kyiv-time';
 
 import { day, instant } from './times';
-import { groupedCode, money, phone, quantity } from './values';
+import { code, groupedCode, money, phone, quantity } from './values';
 
-const READERS = { day, instant, groupedCode, money, phone, quantity };
+const READERS = { day, instant, code, groupedCode, money, phone, quantity };
 
 test.each([
   ['money', '1 234,50 грн', {}, 123_450],
   ['money', '150.0000', {}, 15_000],
   ['money', '1,234', { decimal: 'point' }, 123_400],
   ['money', '1,230', { decimal: 'comma' }, 123],
+  ['money', '(25.50)', {}, -2550],
+  ['money', '25,50-', {}, -2550],
+  ['code', '2950 0417', {}, '2950 0417'],
+  ['code', '61.000.101', { decimal: 'point' }, '61.000.101'],
   ['quantity', '0,125', {}, 0.125],
   ['quantity', '30 720', {}, 30_720],
   ['quantity', '1,234', { decimal: 'comma' }, 1.234],
@@ -33,6 +37,12 @@ test.each([
 test.each([
   ['money', '1,234', '--decimal'],
   ['money', '1.2345', 'two decimals'],
+  ['money', '1.23E+05', 'two decimals'],
+  ['money', '(-25.50)', 'two decimals'],
+  ['code', '61000101.0', 'formatted as a number'],
+  ['code', '61,000,101', 'formatted as a number'],
+  ['code', '61.000.101', 'formatted as a number'],
+  ['code', '61\u00A0000\u00A0101', 'formatted as a number'],
   ['quantity', '1.234', '--decimal'],
   ['groupedCode', '8,93810E+19', 'cut'],
   ['day', '01/02/2026', '--slash-dates'],

@@ -21,10 +21,19 @@ const TWO_READINGS = 'Could be thousands or decimals. Pass --decimal comma or --
 
 export const text: ValueReader<string> = (cell) => cell;
 
-export const code: ValueReader<string> = (cell) =>
-  hasCutDigits(cell)
-    ? refuse("The spreadsheet has cut this number's digits. Export the column as text")
-    : cell;
+// 61000101.0 or 61,000,101 would be stored as a second account beside 61000101.
+const FORMATTED_NUMBER = /^(\d+[.,]00?|\d{1,3}([,\u00A0\u202F]\d{3})+)$/;
+const GROUPED_BY_POINTS = /^\d{1,3}(\.\d{3})+$/;
+
+export const code: ValueReader<string> = (cell, { decimal }) => {
+  if (hasCutDigits(cell)) {
+    refuse("The spreadsheet has cut this number's digits. Export the column as text");
+  }
+  if (FORMATTED_NUMBER.test(cell) || (decimal !== 'point' && GROUPED_BY_POINTS.test(cell))) {
+    refuse('This identifier is formatted as a number. Export the column as text');
+  }
+  return cell;
+};
 
 /** An ICCID, IBAN or tax code, which people write in groups. */
 export const groupedCode: ValueReader<string> = (cell, notation) =>
@@ -45,7 +54,9 @@ function withoutGroups(cell: string, { decimal }: Notation): string {
 export const money: ValueReader = (cell, notation) => {
   // Databases export 150.0000. Three decimals are safe to shorten only once the mark is known.
   const padding = notation.decimal ? /([.,]\d\d)0+$/ : /([.,]\d\d)00+$/;
-  const parsed = parseMoney(withoutGroups(cell, notation).replace(padding, '$1'));
+  // Accounting systems write a negative amount as (25.50) or 25.50-.
+  const signed = cell.replace(/^\((.+)\)$|^(.+)-$/, '-$1$2');
+  const parsed = parseMoney(withoutGroups(signed, notation).replace(padding, '$1'));
   if ('amount' in parsed) return parsed.amount;
   return refuse(
     parsed.error === 'ambiguous_amount' && !notation.decimal
