@@ -1,4 +1,7 @@
-module.exports = (api) => {
-  api.cache(true);
-  return { presets: ['babel-preset-expo'] };
-};
+module.exports = (api) => ({
+  presets: ['babel-preset-expo'],
+  // Expo's preset leaves import() to Metro, and Jest cannot run it.
+  overrides: api.env('test')
+    ? [{ test: './lib', plugins: ['@babel/plugin-transform-dynamic-import'] }]
+    : [],
+});

@@ -57,6 +57,7 @@ function RowFrame({ row, number, edited, children }: RowFrameProps): ReactNode {
 
 /** "Old → new", or the value alone where it stays. */
 function NoteCell({ change, field }: { change: RowChange; field: NoteField }): ReactNode {
+  const t = useStrings();
   const format = useFormat();
   const [before, after] = [change.line[field], change.notes[field]].map((value) =>
     typeof value === 'number' ? format.money(value) : value,
@@ -64,7 +65,7 @@ function NoteCell({ change, field }: { change: RowChange; field: NoteField }): R
   return (
     <Column grow>
       <Text color="muted">
-        {before ?? '—'}
+        {before ?? (after ? t('preview.unset') : '—')}
         {after && ' → '}
         {after && <Text variant="strong">{after}</Text>}
       </Text>
