@@ -21,7 +21,7 @@ export function Frame({ tabBar, sideRail }: FrameProps): ReactNode {
   const { wide } = useLayout();
   return (
     <Tabs
-      backBehavior="history"
+      backBehavior="fullHistory"
       tabBar={() => (wide ? sideRail : tabBar)}
       screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
       screenLayout={({ children }) => <HiddenBehind>{children}</HiddenBehind>}

@@ -1,4 +1,4 @@
-import { type Href, router, useNavigation } from 'expo-router';
+import { type Href, router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -15,7 +15,7 @@ export interface HeaderProps {
   title: string;
   /** Beside the title on a wide screen. */
   subtitle?: string;
-  /** Where Back leads when there is no screen under this one, as after a reload. */
+  /** Where Back leads when no screen came before this one, as after a reload. */
   back?: Href;
   /** Takes Back over, for a screen that has steps of its own. */
   onBack?: () => void;
@@ -27,26 +27,21 @@ export interface HeaderProps {
   titleAlign?: 'centre' | 'start' | 'none';
 }
 
-export function useGoBack(fallback: Href): () => void {
-  const navigation = useNavigation();
-  return () => {
-    const stack = navigation.getState();
-    if (stack?.type === 'stack' && stack.index > 0) router.back();
-    else router.replace(fallback);
-  };
+export function goBack(fallback: Href): void {
+  if (router.canGoBack()) router.back();
+  else router.replace(fallback);
 }
 
 function BackButton({ fallback, onBack }: { fallback: Href; onBack?: () => void }): ReactNode {
   const t = useCommonStrings();
   const { wide } = useLayout();
-  const goBack = useGoBack(fallback);
   return (
     <IconButton
       icon={ChevronLeft}
       size={26}
       label={t('back')}
       color={wide ? 'navy' : 'onNavy'}
-      onPress={onBack ?? goBack}
+      onPress={onBack ?? (() => goBack(fallback))}
       style={styles.back}
     />
   );

@@ -17,6 +17,8 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
   children?: ReactNode;
   /** Makes it a real link, which a browser can open in a new tab. */
   href?: Href;
+  /** Closes the screens over `href` in this section, and does not open another on top. */
+  dismissTo?: boolean;
   /** A filled control fades under a pointer or finger. A bare one is tinted, or glows on navy. */
   feedback?: 'fade' | 'tint' | 'glow';
 }
@@ -51,11 +53,11 @@ function Surface({
   );
 }
 
-export function Touchable({ href, style, ...props }: TouchableProps): ReactNode {
+export function Touchable({ href, dismissTo, style, ...props }: TouchableProps): ReactNode {
   if (!href || props.disabled) return <Surface {...props} look={style} />;
   // onPress stays on the child. On Link it would replace the router's own, and reload the page.
   return (
-    <Link href={href} asChild>
+    <Link href={href} dismissTo={dismissTo} asChild>
       <Surface {...props} look={style} role="link" />
     </Link>
   );

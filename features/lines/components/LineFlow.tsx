@@ -3,7 +3,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { type ComponentProps, Fragment, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Screen, useGoBack } from '@/components/shell';
+import { Screen } from '@/components/shell';
 import { Loaded } from '@/components/status';
 import { Button, Column, EmptyState, Row, Text } from '@/components/ui';
 import { type Loadable, together, useQuickPulse } from '@/lib/data';
@@ -58,7 +58,7 @@ export function LineStep({
 }
 
 export function BackToLine({ line }: { line: Line }): ReactNode {
-  return <Button label={useStrings()('backToLine')} onPress={useGoBack(`/numbers/${line.id}`)} />;
+  return <Button label={useStrings()('backToLine')} href={`/numbers/${line.id}`} dismissTo />;
 }
 
 interface LineFlowProps<State> {

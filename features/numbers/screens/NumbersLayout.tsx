@@ -1,8 +1,9 @@
-import { router, Stack, useIsFocused } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import pickBy from 'lodash/pickBy';
-import { type ComponentProps, type ReactNode, useCallback } from 'react';
+import { type ReactNode, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SectionStack, type StackLayoutProps } from '@/components/shell';
 import { LineDetailPanel } from '@/features/line-detail';
 import { useLayout } from '@/lib/layout';
 import type { Line } from '@domain/line';
@@ -12,8 +13,6 @@ import { NumbersScreen } from './NumbersScreen';
 
 const LINE_ROUTE = '[id]/index';
 const TABLE_ROUTES = ['index', LINE_ROUTE];
-
-type StackLayoutProps = Parameters<NonNullable<ComponentProps<typeof Stack>['layout']>>[0];
 
 interface DeskProps {
   address: Address;
@@ -65,9 +64,7 @@ function BesideStack({ state, descriptors, children }: StackLayoutProps): ReactN
 }
 
 export function NumbersLayout(): ReactNode {
-  return (
-    <Stack screenOptions={{ headerShown: false }} layout={(props) => <BesideStack {...props} />} />
-  );
+  return <SectionStack layout={(props) => <BesideStack {...props} />} />;
 }
 
 const styles = StyleSheet.create({
