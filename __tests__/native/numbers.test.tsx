@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { cleanup, screen, waitFor } from '@testing-library/react-native';
+import { cleanupAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { createCompany, refeedLine } from '@/dev/fixtures/company';
 import { offlineLines } from '@/features/lines/offline-copy';
@@ -45,7 +45,7 @@ test('after an offline restart numbers are searched, and catch up on reconnect',
   await launch('/numbers', email);
   await expectLabels(['Курʼєр', 'Їдальня', 'Водій']);
 
-  cleanup();
+  await cleanupAsync();
   // Empties every store in memory, as the end of the process would.
   owner$.set(null);
   device.setOnline(false);

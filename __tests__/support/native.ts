@@ -1,6 +1,6 @@
 import { readdirSync } from 'node:fs';
 
-import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
+import { act, cleanupAsync, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
 import { signOut } from '@/context/session';
@@ -15,6 +15,9 @@ import { device } from './device';
 for (const route of readdirSync('app', { recursive: true })) {
   if (route.endsWith('.tsx')) jest.requireActual(`@/app/${route}`);
 }
+
+// Lets the worker notice that the backend closed an earlier file's connections meanwhile.
+beforeAll(() => new Promise((resolve) => setTimeout(() => setImmediate(resolve))));
 
 /** Starts the whole app at an address, signed in if an e-mail is given. */
 export async function launch(path, email = null) {
@@ -39,7 +42,7 @@ export async function fill(label, text) {
 export const setOnline = (online) => act(async () => device.setOnline(online));
 
 afterEach(async () => {
-  cleanup();
+  await cleanupAsync();
   device.setOnline(true);
   await signOut();
 });
