@@ -8,8 +8,6 @@ import { serve } from '../_shared/http/serve.ts';
 import { readWrite } from '../_shared/http/write.ts';
 import { inspectUpload } from '../_shared/uploads.ts';
 
-const ALREADY_STORED = '409';
-
 serve(async (request) => {
   const manager = await requireCaller(request, 'manager');
   const { key, input } = await readWrite(request, newDocumentSchema);
@@ -19,10 +17,10 @@ serve(async (request) => {
   const { attachment, bytes } = await inspectUpload(request, ATTACHMENTS_BUCKET, file, ['pdf']);
 
   const sha256 = sha256Of(bytes);
-  const { error } = await documentFiles.upload(`${companyId}/${sha256}.pdf`, bytes, {
-    contentType: attachment.mimeType,
-  });
-  if (error && error.statusCode !== ALREADY_STORED) throw error;
+  const path = `${companyId}/${sha256}.pdf`;
+  const { error } = await documentFiles.upload(path, bytes, { contentType: attachment.mimeType });
+  // The name is the contents' hash, so a file that another call stored first is as good.
+  if (error && !(await documentFiles.exists(path)).data) throw error;
 
   return callDatabase('issue_document', {
     p_manager_id: manager.id,
