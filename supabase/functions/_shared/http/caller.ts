@@ -2,7 +2,7 @@ import { createHash, timingSafeEqual } from 'node:crypto';
 
 import { publicClient } from '../database.ts';
 import { type Profile, profileSchema, type Role } from '../domain/profile.ts';
-import { Refusal } from '../domain/refusal.ts';
+import { Refusal, refusalFromDatabase } from '../domain/refusal.ts';
 
 const MIN_SECRET_LENGTH = 32;
 
@@ -15,10 +15,10 @@ export async function requireCaller<Allowed extends Role>(
   if (!authorization) throw new Refusal(401, 'unauthorized');
 
   const { data, error, status } = await publicClient
-    .rpc('my_profile')
+    .rpc('admit_caller')
     .setHeader('Authorization', authorization);
   if (status === 401) throw new Refusal(401, 'unauthorized');
-  if (error) throw new Error(`my_profile: ${error.message}`);
+  if (error) throw refusalFromDatabase(error) ?? new Error(`admit_caller: ${error.message}`);
 
   const profile = profileSchema.parse(data);
   if (!roles.some((role) => role === profile.role)) throw new Refusal(403, 'forbidden');
