@@ -15,6 +15,7 @@ export const useStrings = defineStrings('accounts', {
     numbers: 'Numbers',
     billedThrough: 'Billed through',
     notBilled: 'Not billed yet',
+    report: 'Report on this account',
     shortfall: { debt: 'In debt', low: 'Low balance' },
     empty: {
       title: 'No accounts on this contract',
@@ -82,6 +83,7 @@ export const useStrings = defineStrings('accounts', {
     numbers: 'Номери',
     billedThrough: 'Нараховано по',
     notBilled: 'Ще не нараховано',
+    report: 'Звіт за цим рахунком',
     shortfall: { debt: 'Борг', low: 'Низький баланс' },
     empty: {
       title: 'За цим договором немає рахунків',

@@ -1,5 +1,6 @@
 import BadgePercent from 'lucide-react-native/icons/badge-percent';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import FileChartColumn from 'lucide-react-native/icons/file-chart-column';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Wallet from 'lucide-react-native/icons/wallet';
@@ -17,6 +18,7 @@ export function useTiles(): Omit<Destination, 'current'>[] {
   return [
     { href: '/numbers', label: t('tiles.numbers'), icon: Smartphone },
     { href: '/accounts', label: t('tiles.accounts'), icon: Wallet },
+    { href: '/reports', label: t('tiles.reports'), icon: FileChartColumn },
     { href: '/offers', label: t('tiles.offers'), icon: BadgePercent },
     { href: '/requests', label: t('tiles.requests'), icon: ClipboardList, unread: unreadRequests },
     { href: '/chat', label: t('tiles.chat'), icon: MessageCircle, unread: unreadReplies },

@@ -2,6 +2,7 @@ import { usePathname } from 'expo-router';
 import BadgePercent from 'lucide-react-native/icons/badge-percent';
 import Bell from 'lucide-react-native/icons/bell';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import FileChartColumn from 'lucide-react-native/icons/file-chart-column';
 import House from 'lucide-react-native/icons/house';
 import Inbox from 'lucide-react-native/icons/inbox';
 import ListTodo from 'lucide-react-native/icons/list-todo';
@@ -42,6 +43,7 @@ export function useSections(): Section[] {
       { label: t('sections.home'), icon: House, href: '/', tab: true },
       { label: t('sections.numbers'), icon: Smartphone, href: '/numbers', tab: true },
       { label: t('sections.accounts'), icon: Wallet, href: '/accounts' },
+      { label: t('sections.reports'), icon: FileChartColumn, href: '/reports', tab: true },
       { label: t('sections.activity'), icon: RotateCcwClock, href: '/activity' },
       { label: t('sections.offers'), icon: BadgePercent, href: '/offers' },
       {

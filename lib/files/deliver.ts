@@ -18,7 +18,7 @@ const folderOf = ({ bucket, path }: StoredFile): Directory =>
 const copyOf = (file: StoredFile): File =>
   new File(folderOf(file), file.name.replace(/[\\/:*?"<>|%#[\]]/g, '_'));
 
-async function download(file: StoredFile): Promise<File> {
+export async function download(file: StoredFile): Promise<File> {
   const copy = copyOf(file);
   if (copy.exists) return copy;
   const url = await signedUrl(file);
@@ -53,6 +53,10 @@ export async function openFile(file: StoredFile): Promise<void> {
     toolbarColor: colors.navy,
     controlsColor: colors.onNavy,
   });
+}
+
+export function removeDownload(file: StoredFile): void {
+  if (folderOf(file).exists) folderOf(file).delete();
 }
 
 export function wipeDownloads(): void {

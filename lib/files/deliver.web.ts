@@ -58,3 +58,4 @@ export async function openFile(file: StoredFile): Promise<void> {
 
 /** A browser's downloads are the user's own files, beyond the app's reach. */
 export const wipeDownloads = (): void => undefined;
+export const removeDownload: (file: StoredFile) => void = wipeDownloads;

@@ -1,4 +1,13 @@
-export { canShare, isOnDevice, openFile, saveFile, shareFile, wipeDownloads } from './deliver';
+export {
+  canShare,
+  download,
+  isOnDevice,
+  openFile,
+  removeDownload,
+  saveFile,
+  shareFile,
+  wipeDownloads,
+} from './deliver';
 export { pickDocuments } from './pick-documents';
 export { readBytes } from './read';
 export { signedUrl, upload } from './storage';

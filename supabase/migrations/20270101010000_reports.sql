@@ -96,6 +96,9 @@ returns jsonb language sql stable set search_path = '' as $$
       and (coalesce(p_filter -> 'types', '[]') = '[]' or p_filter -> 'types' ? type)
       and (coalesce(p_filter -> 'states', '[]') = '[]' or p_filter -> 'states' ? state::text)
       and (
+        coalesce(p_filter -> 'companyIds', '[]') = '[]' or p_filter -> 'companyIds' ? company_id::text
+      )
+      and (
         p_cursor ->> 'id' is null
         or (created_at, id) < ((p_cursor ->> 'at')::timestamptz, (p_cursor ->> 'id')::uuid)
       )

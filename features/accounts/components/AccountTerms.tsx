@@ -1,6 +1,7 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CreditCard from 'lucide-react-native/icons/credit-card';
+import FileChartColumn from 'lucide-react-native/icons/file-chart-column';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { type ReactNode, useState } from 'react';
@@ -28,6 +29,11 @@ export function AccountTerms({ account }: { account: Account }): ReactNode {
           title={t('numbers')}
           value={format.count(account.lineCount)}
           href={`/numbers?account=${account.id}`}
+        />
+        <ListRow
+          icon={FileChartColumn}
+          title={t('report')}
+          href={`/reports/new?account=${account.id}`}
         />
         {bankDetails && (
           <ListRow icon={Landmark} title={t('topUp.title')} onPress={() => setSheet('topUp')} />

@@ -1,17 +1,19 @@
 import groupBy from 'lodash/groupBy';
+import FileChartColumn from 'lucide-react-native/icons/file-chart-column';
 import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 
-import { Screen } from '@/components/shell';
+import { BarAction, Screen } from '@/components/shell';
 import { Loaded, ShowMore } from '@/components/status';
 import { Button, EmptyState, ListCard, Section } from '@/components/ui';
 import { useToday } from '@/lib/data';
 import { useFormat } from '@/lib/i18n';
 import { kyivDay } from '@domain/kyiv-time';
 import { shiftDays } from '@domain/period';
+import { REPORT_NAMES } from '@domain/report-wording';
 
-import type { ActivityEntry } from '../api';
+import type { ActivityEntry, ActivityFilter } from '../api';
 import { EntryRow } from '../components/EntryRow';
 import { Filters } from '../components/Filters';
 import { clearFilters, useActivityFilter } from '../filter';
@@ -34,6 +36,19 @@ function EntriesByDay({ entries }: { entries: ActivityEntry[] }): ReactNode {
   ));
 }
 
+/** The report of the period in view, and of the number if one is chosen. */
+function ChangeLogAction({ from, to, lineId }: ActivityFilter): ReactNode {
+  const format = useFormat();
+  const params = { type: 'changeLog', from, to, ...(lineId && { line: lineId }) };
+  return (
+    <BarAction
+      icon={FileChartColumn}
+      label={format.pick(REPORT_NAMES.changeLog)}
+      href={{ pathname: '/reports/new', params }}
+    />
+  );
+}
+
 export function ActivityScreen(): ReactNode {
   const t = useStrings();
   const { filter, narrowed } = useActivityFilter();
@@ -51,7 +66,7 @@ export function ActivityScreen(): ReactNode {
   );
 
   return (
-    <Screen title={t('title')} subtitle={t('subtitle')}>
+    <Screen title={t('title')} subtitle={t('subtitle')} actions={<ChangeLogAction {...filter} />}>
       <Filters filter={filter}>
         {narrowed && list.data?.rows.length !== 0 && <Button {...clear} variant="quiet" />}
       </Filters>

@@ -5,6 +5,7 @@ import { Screen } from '@/components/shell';
 import { Chip, ChipStrip, Column, Row } from '@/components/ui';
 import { RequireRole } from '@/features/auth';
 import { DocumentsTab } from '@/features/documents';
+import { ReportsTab } from '@/features/reports';
 import { RequestsTab } from '@/features/requests';
 import { useLayout } from '@/lib/layout';
 
@@ -22,6 +23,7 @@ const TABS: QueueTab[] = [
   { name: 'requests', Content: RequestsTab, panes: true },
   { name: 'changes', Content: LineChanges },
   { name: 'documents', Content: DocumentsTab },
+  { name: 'reports', Content: ReportsTab },
 ];
 
 export function QueueScreen(): ReactNode {

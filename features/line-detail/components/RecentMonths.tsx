@@ -1,10 +1,22 @@
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { type ReactNode, useState } from 'react';
 
 import { Loaded } from '@/components/status';
-import { Card, Column, Money, MonthChart, Row, Section, Skeleton, Text } from '@/components/ui';
+import {
+  Button,
+  Card,
+  Column,
+  Money,
+  MonthChart,
+  Row,
+  Section,
+  Skeleton,
+  Text,
+} from '@/components/ui';
 import { useFormat } from '@/lib/i18n';
 import { useLayout } from '@/lib/layout';
 import type { Day } from '@domain/kyiv-time';
+import { REPORT_NAMES } from '@domain/report-wording';
 
 import type { LineDetail } from '../api';
 import { useStrings } from '../locales';
@@ -34,8 +46,9 @@ function Chart({ months }: Pick<LineDetail, 'months'>): ReactNode {
   );
 }
 
-export function RecentMonths({ detail }: OpenLine): ReactNode {
+export function RecentMonths({ line, detail }: OpenLine): ReactNode {
   const t = useStrings();
+  const format = useFormat();
   const Ground = useLayout().wide ? Column : Card;
   return (
     <Section title={t('months.title')}>
@@ -43,6 +56,13 @@ export function RecentMonths({ detail }: OpenLine): ReactNode {
         <Loaded from={detail} skeleton={<Skeleton height={116} />}>
           {({ months }) => <Chart months={months} />}
         </Loaded>
+        <Button
+          small
+          variant="outline"
+          icon={ReceiptText}
+          label={format.pick(REPORT_NAMES.itemisedBill)}
+          href={`/reports/new?type=itemisedBill&line=${line.id}`}
+        />
       </Ground>
     </Section>
   );

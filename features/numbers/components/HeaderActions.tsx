@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 
 import { BarAction } from '@/components/shell';
 import { ImportAction } from '@/features/import';
+import { ExportAction } from '@/features/reports';
 import { useLayout } from '@/lib/layout';
 
 import { useStrings } from '../locales';
@@ -22,6 +23,7 @@ export function HeaderActions({ lineIds, selecting, onSelecting }: HeaderActions
   return (
     <>
       <ImportAction />
+      <ExportAction lineIds={lineIds} />
       {!wide && (
         <BarAction
           icon={selecting ? X : ListChecks}

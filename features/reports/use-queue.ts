@@ -1,0 +1,16 @@
+import { type Task, useWrite } from '@/lib/data';
+import { showToast } from '@/lib/toast';
+
+import { showLatestReports } from './filter';
+import { useStrings } from './locales';
+
+/** A write that queues a new report, and then shows it in the list. */
+export function useQueue<Input>(
+  write: (input: Input, key: string) => Promise<unknown>,
+): Task<Input> {
+  const t = useStrings();
+  return useWrite(write, () => {
+    showToast(t('submitted'));
+    showLatestReports();
+  });
+}
