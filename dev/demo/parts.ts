@@ -3,6 +3,7 @@ import { chatDemo } from './chat';
 import { documentsDemo } from './documents';
 import { esimDemo } from './esim';
 import type { DemoPart } from './part';
+import { reportsDemo } from './reports';
 import { requestsDemo } from './requests';
 import { salesDemo } from './sales';
 
@@ -14,4 +15,5 @@ export const DEMO_PARTS: Record<string, DemoPart> = {
   requests: requestsDemo,
   documents: documentsDemo,
   chat: chatDemo,
+  reports: reportsDemo,
 };
