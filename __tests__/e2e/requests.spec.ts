@@ -82,6 +82,7 @@ test('bad files are named, and a failed upload keeps the form for a retry @phone
   await page.getByLabel('Amount').fill('1 250,50 грн');
   await page.getByRole('textbox', { name: 'Date of the charge' }).fill('1.3.26');
   await page.getByLabel('Description').fill('Roaming was blocked that day.');
+  await page.reload();
 
   await attach(page, {
     'empty.pdf': Buffer.alloc(0),
@@ -94,6 +95,10 @@ test('bad files are named, and a failed upload keeps the form for a retry @phone
      “huge.png” is larger than 10 MB. “6.pdf” was left out: no more files fit.`,
   );
 
+  // Text outlives a reload. Files would not, so now the browser asks.
+  const question = page.waitForEvent('dialog');
+  await page.close({ runBeforeUnload: true });
+  await (await question).dismiss();
   await button(page, 'Back').click();
   await link(page, 'New request').click();
   await page.getByRole('radio', { name: 'Account action' }).click();

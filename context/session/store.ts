@@ -7,7 +7,8 @@ import { supabase } from '@/lib/backend/client';
 import { online$, sessionRejected } from '@/lib/backend/connection';
 import { toRefusal } from '@/lib/backend/errors';
 import { SESSION_STORAGE_KEY } from '@/lib/backend/session-key';
-import { readStored, wipeCache, writeStored } from '@/lib/data/cache';
+import { keepStored, readStored, wipeCache } from '@/lib/data/cache';
+import { keepDraftsOf } from '@/lib/data/drafts';
 import { owner$ } from '@/lib/data/owner';
 import { wipeDownloads } from '@/lib/files';
 import { hideToast } from '@/lib/toast';
@@ -40,7 +41,9 @@ async function wipeDevice(): Promise<void> {
   wipeDownloads();
 }
 
-function enter(profile: Profile): void {
+async function enter(profile: Profile): Promise<void> {
+  // Before any form is drawn, so that each starts from its draft.
+  if (owner$.peek() !== profile.id) await keepDraftsOf(profile.id).catch(toRefusal);
   owner$.set(profile.id);
   session$.set(opaque({ status: 'signedIn', profile }));
 }
@@ -59,8 +62,8 @@ export async function loadProfile(): Promise<Profile> {
   const userId = await storedUserId();
   const profile = await rpc('my_profile', {}, profileSchema);
   if (owner$.peek() !== profile.id) await wipeDevice();
-  enter(profile);
-  await writeStored(PROFILE_KEY, { userId, profile });
+  await enter(profile);
+  await keepStored(PROFILE_KEY, { userId, profile });
   return profile;
 }
 
@@ -72,7 +75,7 @@ export async function openSession(): Promise<void> {
   ]);
   if (!userId) return leave(stored ? 'expired' : 'never');
   if (stored?.userId === userId) {
-    if (owner$.peek() !== stored.profile.id) enter(stored.profile);
+    if (owner$.peek() !== stored.profile.id) await enter(stored.profile);
     return;
   }
 
@@ -95,6 +98,7 @@ export async function signOut(reason: 'chosen' | 'expired' = 'chosen'): Promise<
     new Promise((resolve) => setTimeout(resolve, SIGN_OUT_WAIT_MS)),
   ]);
   await AsyncStorage.removeItem(SESSION_STORAGE_KEY);
+  if (reason === 'chosen') await keepDraftsOf(null);
 }
 
 /** Follows sign-in and sign-out, in other browser tabs too. Returns the way to stop. */

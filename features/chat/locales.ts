@@ -16,6 +16,7 @@ export const useStrings = defineStrings('chat', {
     send: 'Send',
     delete: 'Delete',
     states: { sending: 'Sending', sent: 'Sent', failed: 'Failed' },
+    unsaved: 'This device’s storage is full. Keep Liniya open until this is sent.',
     inbox: {
       title: 'Inbox',
       waiting_one: '{{count, number}} company is waiting for a reply',
@@ -48,6 +49,7 @@ export const useStrings = defineStrings('chat', {
     send: 'Надіслати',
     delete: 'Видалити',
     states: { sending: 'Надсилається', sent: 'Надіслано', failed: 'Не надіслано' },
+    unsaved: 'На пристрої бракує місця. Не закривайте Liniya, доки повідомлення не надішлеться.',
     inbox: {
       title: 'Звернення',
       waiting_one: '{{count, number}} компанія чекає на відповідь',

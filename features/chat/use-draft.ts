@@ -1,27 +1,28 @@
 import { useState } from 'react';
+import { z } from 'zod';
 
 import type { ChosenFile } from '@/features/attachments';
-import { owner$ } from '@/lib/data';
+import { draftOf } from '@/lib/data';
 
-interface Draft {
-  text: string;
-  image: ChosenFile | null;
-}
+const writingSchema = z.object({
+  text: z.string(),
+  image: z.unknown().transform((): ChosenFile | null => null),
+});
+type Writing = z.infer<typeof writingSchema>;
 
-export const NO_DRAFT: Draft = { text: '', image: null };
+export const NO_DRAFT: Writing = { text: '', image: null };
 
-const drafts = new Map<string, Draft>();
-owner$.onChange(() => drafts.clear());
-
-/** What is being written in a thread. It is still there after a look at another one. */
-export function useDraft(companyId: string): [Draft, (change: Partial<Draft>) => void] {
-  const kept = (): Draft => drafts.get(companyId) ?? NO_DRAFT;
-  const [draft, setDraft] = useState(kept);
+/** What is being written in a thread. */
+export function useDraft(companyId: string): [Writing, (change: Partial<Writing>) => void] {
+  const draft = draftOf(`chat.${companyId}`, writingSchema);
+  const [writing, setWriting] = useState(() => draft.read() ?? NO_DRAFT);
   return [
-    draft,
+    writing,
     (change) => {
-      drafts.set(companyId, { ...kept(), ...change });
-      setDraft(kept());
+      const next = { ...NO_DRAFT, ...draft.read(), ...change };
+      if (next.text === '' && next.image === null) draft.discard();
+      else draft.write(next);
+      setWriting(next);
     },
   ];
 }

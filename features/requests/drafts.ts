@@ -1,4 +1,6 @@
-import { useEffect } from 'react';
+import cloneDeep from 'lodash/cloneDeep';
+import isEqual from 'lodash/isEqual';
+import { useEffect, useEffectEvent } from 'react';
 import {
   type DefaultValues,
   type FieldValues,
@@ -6,32 +8,83 @@ import {
   useForm,
   type UseFormReturn,
 } from 'react-hook-form';
+import { z } from 'zod';
 
-import { owner$ } from '@/lib/data';
+import type { ChosenFile } from '@/features/attachments';
+import { draftOf } from '@/lib/data';
+import { isRefusal, Refusal } from '@domain/refusal';
 
-const drafts = new Map<string, FieldValues>();
-owner$.onChange(() => drafts.clear());
+/** A chosen file's address does not outlive the app. */
+export const droppedFilesSchema = z.unknown().transform((): ChosenFile[] => []);
 
-/** A form that can be left and found again as it was, until the app is closed or signed out of. */
-export function useDraftForm<Values extends FieldValues, Output>(
-  key: string,
-  blank: Values,
-  resolver: Resolver<Values, unknown, Output>,
-): { form: UseFormReturn<Values, unknown, Output>; discard: () => void } {
+interface DraftFormOptions<Values extends FieldValues, Output> {
+  name: string;
+  blank: Values;
+  /** Reads the values back after a restart, however unfinished they are. */
+  restoredSchema: z.ZodType<NoInfer<Values>>;
+  resolver: Resolver<Values, unknown, Output>;
+}
+
+interface DraftForm<Values extends FieldValues, Output> {
+  form: UseFormReturn<Values, unknown, Output>;
+  /**
+   * The draft keeps the idempotency key of its first try, so after a lost reply it is not doubled
+   * even from a screen that was opened afresh.
+   */
+  sendOnce: <Result>(newKey: string, write: (key: string) => Promise<Result>) => Promise<Result>;
+  discard: () => void;
+}
+
+/** A form that can be left and found again as it was. */
+export function useDraftForm<Values extends FieldValues, Output>({
+  name,
+  blank,
+  restoredSchema,
+  resolver,
+}: DraftFormOptions<Values, Output>): DraftForm<Values, Output> {
+  const draft = draftOf(
+    `request.${name}`,
+    z.object({ values: restoredSchema, key: z.guid().nullable() }),
+  );
   const form = useForm({
     resolver,
-    defaultValues: (drafts.get(key) ?? blank) as DefaultValues<Values>,
+    defaultValues: (draft.read()?.values ?? blank) as DefaultValues<Values>,
+  });
+
+  function keep(key: string | null): void {
+    draft.write({ values: cloneDeep(form.getValues()), key });
+  }
+
+  const onEdit = useEffectEvent(() => {
+    if (isEqual(form.getValues(), blank)) draft.discard();
+    else keep(draft.read()?.key ?? null);
   });
   const { subscribe } = form;
   useEffect(
     () =>
-      subscribe({ formState: { values: true }, callback: ({ values }) => drafts.set(key, values) }),
-    [subscribe, key],
+      subscribe({
+        formState: { values: true },
+        callback: ({ type }) => type === 'change' && onEdit(),
+      }),
+    [subscribe],
   );
 
-  function discard(): void {
-    form.reset(blank);
-    drafts.delete(key);
-  }
-  return { form, discard };
+  return {
+    form,
+    async sendOnce(newKey, write) {
+      const key = draft.read()?.key ?? newKey;
+      keep(key);
+      try {
+        return await write(key);
+      } catch (error) {
+        if (!isRefusal(error, 'key_reused')) throw error;
+        keep(null);
+        throw new Refusal(409, 'draft_already_sent');
+      }
+    },
+    discard() {
+      form.reset(blank);
+      draft.discard();
+    },
+  };
 }

@@ -105,6 +105,8 @@ export const useStrings = defineStrings('requests', {
       reply_empty: 'Write a message or attach a file',
       comment_required: 'This status needs a comment for the coordinator',
       request_unchanged: 'Choose another status or add a comment.',
+      draft_already_sent:
+        'An earlier version of this has already arrived. Send it again only if you want both.',
       request_closed: 'This request is closed. File a new one if there is more to do.',
     },
   },
@@ -222,6 +224,8 @@ export const useStrings = defineStrings('requests', {
       reply_empty: 'Напишіть повідомлення або долучіть файл',
       comment_required: 'Для цього статусу потрібен коментар координатору',
       request_unchanged: 'Виберіть інший статус або додайте коментар.',
+      draft_already_sent:
+        'Попередню версію вже отримано. Надсилайте ще раз, лише якщо потрібні обидві.',
       request_closed: 'Цю заявку закрито. Якщо потрібно щось іще, подайте нову.',
     },
   },

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import mapValues from 'lodash/mapValues';
 import pick from 'lodash/pick';
 import type { Control, Resolver } from 'react-hook-form';
 import { z } from 'zod';
@@ -10,6 +11,8 @@ import { kyivDay } from '@domain/kyiv-time';
 import { parseMoney } from '@domain/money';
 import { descriptionSchema, fieldsOf, type RequestSubject } from '@domain/request';
 import { requestFieldsSchema } from '@domain/request-fields';
+
+import { droppedFilesSchema } from './drafts';
 
 const { shape } = requestFieldsSchema;
 
@@ -65,6 +68,12 @@ export const BLANK_FIELDS: RequestFormValues['fields'] = {
   newValue: '',
   topic: '',
 };
+
+export const restoredFormSchema = z.object({
+  fields: z.object({ ...mapValues(BLANK_FIELDS, () => z.string()), lineIds: z.array(z.string()) }),
+  description: z.string(),
+  attachments: droppedFilesSchema,
+});
 
 /** One form holds every type's fields, so a change of type loses nothing. This checks one type's. */
 export function resolverFor(

@@ -17,6 +17,7 @@ export const useStrings = defineStrings('settings', {
     signOutQuestion: 'Sign out?',
     unsent_one: '{{count, number}} chat message has not been sent. Signing out deletes it.',
     unsent_other: '{{count, number}} chat messages have not been sent. Signing out deletes them.',
+    drafts: 'You have begun a request or a message. Signing out deletes the draft.',
     signOutEffect:
       'The offline copy of your data and downloaded files are removed from this device. Your other devices stay signed in.',
     version: 'Liniya {{version}}',
@@ -42,6 +43,7 @@ export const useStrings = defineStrings('settings', {
     unsent_one: 'Якщо вийти, буде видалено {{count, number}} ненадіслане повідомлення в чаті.',
     unsent_few: 'Якщо вийти, буде видалено {{count, number}} ненадіслані повідомлення в чаті.',
     unsent_many: 'Якщо вийти, буде видалено {{count, number}} ненадісланих повідомлень у чаті.',
+    drafts: 'У вас є чернетка заявки або повідомлення. Якщо вийти, її буде видалено.',
     signOutEffect:
       'Збережені дані та завантажені файли буде видалено з цього пристрою. На інших пристроях вхід збережеться.',
     version: 'Liniya {{version}}',

@@ -9,6 +9,7 @@ import { owner$ } from '../data/owner';
 
 const READ_TIMEOUT_MS = 20_000;
 const FUNCTION_TIMEOUT_MS = 60_000;
+const TOKEN_TIMEOUT_MS = 5000;
 const UNREACHABLE_STATUSES = [0, 502, 503, 504];
 const MALFORMED_ID = '22P02';
 
@@ -20,11 +21,28 @@ export function refusalFromStatus(status: number): Refusal {
     413: 'too_large',
     429: 'too_many_requests',
   };
-  return new Refusal(status, codes[status] ?? 'server_error');
+  const code = codes[status];
+  // Such as a gateway's 404 during a deployment, which says nothing about the request.
+  return code ? new Refusal(status, code) : new Refusal(500, 'server_error');
 }
 
 const hasStatus = (error: unknown, status: number): boolean =>
   error instanceof Refusal && error.status === status;
+
+/**
+ * Waits for an expired token to be renewed. Offline, the SDK would hold the request for half a
+ * minute and then send it with no session.
+ */
+async function awaitToken(): Promise<void> {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const late = new Promise<never>((_, reject) => {
+    timer = setTimeout(() => reject(refusalFromStatus(0)), TOKEN_TIMEOUT_MS);
+  });
+  const { error } = await Promise.race([supabase().auth.getSession(), late]).finally(() =>
+    clearTimeout(timer),
+  );
+  if (isAuthRetryableFetchError(error)) throw refusalFromStatus(0);
+}
 
 /** Runs a request that throws Refusals: tracks the connection, and answers a 401 with one refresh. */
 export async function send<Result>(request: () => Promise<Result>): Promise<Result> {
@@ -33,8 +51,9 @@ export async function send<Result>(request: () => Promise<Result>): Promise<Resu
     if (owner$.peek() !== owner) throw new Refusal(409, 'signed_out');
   };
   const attempt = async (): Promise<Result> => {
-    assertSameOwner();
     try {
+      await awaitToken();
+      assertSameOwner();
       const result = await request();
       online$.set(true);
       return result;

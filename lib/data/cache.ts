@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { z } from 'zod';
 
+import { Refusal } from '@domain/refusal';
+
 import { owner$ } from './owner';
 
 // The cache only mirrors the server, so a full, damaged or outdated one is the same as an empty one.
@@ -19,12 +21,15 @@ export async function readStored<Value>(
   }
 }
 
-/** False if the device would not store it. */
-export function writeStored(key: string, value: unknown): Promise<boolean> {
-  return AsyncStorage.setItem(key, JSON.stringify(value)).then(
+const succeeds = (writing: Promise<void>): Promise<boolean> =>
+  writing.then(
     () => true,
     () => false,
   );
+
+/** False if the device would not store it. */
+export function writeStored(key: string, value: unknown): Promise<boolean> {
+  return succeeds(AsyncStorage.setItem(key, JSON.stringify(value)));
 }
 
 /** The offline copy of one value, kept for the signed-in person. */
@@ -42,7 +47,25 @@ export function cached<Value>(name: string, schema: z.ZodType<Value>): Cached<Va
   };
 }
 
+export async function storedKeys(prefix: string): Promise<string[]> {
+  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+}
+
 export async function wipeCache(): Promise<void> {
-  const keys = await AsyncStorage.getAllKeys();
-  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(PREFIX)));
+  await AsyncStorage.multiRemove(await storedKeys(PREFIX));
+}
+
+/** Stores what the server has no copy of. On a full device, the cache gives way to it. */
+export async function keepText(key: string, text: string): Promise<void> {
+  const store = (): Promise<void> => AsyncStorage.setItem(key, text);
+  try {
+    await store().catch(() => wipeCache().then(store));
+  } catch {
+    throw new Refusal(507, 'storage_full');
+  }
+}
+
+/** False if there is no room even without the cache. */
+export function keepStored(key: string, value: unknown): Promise<boolean> {
+  return succeeds(keepText(key, JSON.stringify(value)));
 }

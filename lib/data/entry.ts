@@ -10,7 +10,7 @@ import { toRefusal } from '../backend/errors';
 const MINUTE_MS = 60_000;
 
 export interface EntryState<Data> {
-  /** Undefined until first loaded. Stays as it was through a failed reload. */
+  /** Undefined until first loaded. A failed reload leaves it, unless it is no longer to be found. */
   data: Data | undefined;
   error: Refusal | null;
 }
@@ -146,7 +146,8 @@ export class Entry<Data> {
     } catch (error) {
       if (isCurrent()) {
         this.loadedVersion = undefined;
-        this.set({ error: toRefusal(error) });
+        const refusal = toRefusal(error);
+        this.set({ error: refusal, ...(refusal.status === 404 && { data: undefined }) });
       }
       return false;
     }

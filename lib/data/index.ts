@@ -1,6 +1,7 @@
 export { useOnline } from '../backend/connection';
 export { type Cached, cached } from './cache';
 export { serverNow, useNow, useSecondsLeft, useToday } from './clock';
+export { draftOf, hasDrafts } from './drafts';
 export type { Entry, FetchContext } from './entry';
 export { owner$ } from './owner';
 export { createPagedResource, type Page, type PagedLoadable, pageSchema, usePaged } from './paged';

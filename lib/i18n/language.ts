@@ -6,7 +6,7 @@ import { initReactI18next, useTranslation } from 'react-i18next';
 
 import { type Language, languageSchema } from '@domain/language';
 
-import { readStored, writeStored } from '../data/cache';
+import { keepStored, readStored } from '../data/cache';
 import { settings } from '../settings';
 
 const STORAGE_KEY = 'liniya.language';
@@ -45,5 +45,5 @@ export async function restoreLanguage(): Promise<void> {
 
 export function chooseLanguage(language: Language): void {
   void i18n.changeLanguage(language);
-  void writeStored(STORAGE_KEY, language);
+  void keepStored(STORAGE_KEY, language);
 }

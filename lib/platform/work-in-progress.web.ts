@@ -1,3 +1,5 @@
+import { hasUnsaved } from '../data/unsaved';
+
 /** A dialog, or the bar that acts on ticked lines. */
 const UNFINISHED = '[aria-modal], [role=toolbar]';
 const TEXT_FIELD = 'textarea, input:not([role=searchbox])';
@@ -22,6 +24,7 @@ export function watchWork(): () => boolean {
   }
 
   return () =>
+    hasUnsaved() ||
     usedSection === currentSection() ||
     // A section that was left stays in the page, with whatever was typed or ticked there.
     typedIn.some((field) => field.isConnected && field.value !== '') ||

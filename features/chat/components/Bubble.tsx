@@ -10,7 +10,7 @@ import { CHAT_BUCKET } from '@domain/message';
 
 import { useStrings } from '../locales';
 import { isSent, type TimelineItem } from '../timeline';
-import { Failure, HeldImage } from './UnsentParts';
+import { HeldImage, Trouble } from './UnsentParts';
 
 export const Bubble = memo(function Bubble({ message }: Pick<TimelineItem, 'message'>): ReactNode {
   const t = useStrings();
@@ -38,7 +38,7 @@ export const Bubble = memo(function Bubble({ message }: Pick<TimelineItem, 'mess
         </View>
       )}
       <Row gap="xs" style={styles.caption}>
-        <Text variant="caption" color="muted">
+        <Text variant="caption" color="muted" align={ourSide ? 'right' : undefined}>
           {sent && !mine ? `${message.authorName ?? t('support')} · ${time}` : `${time} ·`}
         </Text>
         {mine && (
@@ -51,7 +51,7 @@ export const Bubble = memo(function Bubble({ message }: Pick<TimelineItem, 'mess
           </Text>
         )}
       </Row>
-      {!sent && <Failure message={message} />}
+      {!sent && <Trouble message={message} />}
     </Column>
   );
 });

@@ -55,7 +55,7 @@ export function ServedThread({ companyId }: { companyId: string }): ReactNode {
     <Pane>
       {error?.code === 'not_found' ? (
         // Also for a company that was given to another manager while its thread was open.
-        <Loaded from={{ ...thread, data: undefined }}>{() => null}</Loaded>
+        <Loaded from={thread}>{() => null}</Loaded>
       ) : (
         <>
           {heading}

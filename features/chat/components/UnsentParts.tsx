@@ -18,12 +18,20 @@ export function HeldImage({ image, style }: { image: ChosenFile; style: ImageSty
   return <Image aria-label={image.name} source={{ uri }} resizeMethod="resize" style={style} />;
 }
 
-/** Why a message was refused, and what its author can do about it. */
-export function Failure({ message }: { message: Unsent }): ReactNode {
+/** What is wrong with a message, and what its author can do about it. */
+export function Trouble({ message }: { message: Unsent }): ReactNode {
   const t = useStrings();
   const common = useCommonStrings();
   const format = useFormat();
-  if (!message.failure) return null;
+  if (!message.failure) {
+    return (
+      message.unsaved && (
+        <Text variant="caption" color="warning" align="right">
+          {t('unsaved')}
+        </Text>
+      )
+    );
+  }
   return (
     <>
       <Text role="alert" variant="caption" color="danger" align="right">

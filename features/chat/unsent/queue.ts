@@ -5,7 +5,8 @@ import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 
 import { owner$, serverNow } from '@/lib/data';
-import { readStored, writeStored } from '@/lib/data/cache';
+import { keepStored, readStored, storedKeys } from '@/lib/data/cache';
+import { markUnsaved } from '@/lib/data/unsaved';
 import { FILE_KINDS } from '@domain/attachment';
 import { Refusal, refusalBodySchema } from '@domain/refusal';
 
@@ -33,7 +34,10 @@ const unsentSchema = z.object({
   /** Why it was refused. It then waits for its author to retry or delete it. */
   failure: refusalBodySchema.shape.error.nullable(),
 });
-export type Unsent = z.infer<typeof unsentSchema>;
+export type Unsent = z.infer<typeof unsentSchema> & {
+  /** The device had no room for it, so it would not outlive the app. */
+  unsaved?: boolean;
+};
 
 /** The signed-in person's unsent messages, in the order they were written. */
 export const unsent$ = observable<Unsent[]>([]);
@@ -41,6 +45,7 @@ owner$.onChange(() => unsent$.set([]));
 
 export const useUnsent = (): Unsent[] => useValue(unsent$);
 
+const isQueued = ({ id }: Unsent): boolean => unsent$.peek().some((other) => other.id === id);
 const without = ({ id }: Unsent): Unsent[] => unsent$.peek().filter((other) => other.id !== id);
 
 function show(message: Unsent): void {
@@ -49,9 +54,11 @@ function show(message: Unsent): void {
 }
 
 async function save(message: Unsent): Promise<void> {
-  const written = writeStored(PREFIX + message.id, message);
   show(message);
-  await written;
+  const unsaved = !(await keepStored(PREFIX + message.id, message));
+  if (!isQueued(message)) return;
+  markUnsaved(message.id, unsaved);
+  if (unsaved || message.unsaved) show({ ...message, unsaved });
 }
 
 export async function queueMessage(draft: Omit<Unsent, 'id' | 'at' | 'failure'>): Promise<void> {
@@ -67,18 +74,21 @@ export async function queueMessage(draft: Omit<Unsent, 'id' | 'at' | 'failure'>)
 }
 
 export async function setFailure(message: Unsent, failure: Unsent['failure']): Promise<void> {
-  if (unsent$.peek().some(({ id }) => id === message.id)) await save({ ...message, failure });
+  if (isQueued(message)) await save({ ...message, failure });
 }
 
 export async function discardUnsent(message: Unsent): Promise<void> {
   unsent$.set(without(message));
+  markUnsaved(message.id, false);
   await AsyncStorage.removeItem(PREFIX + message.id);
   if (message.image) await releaseImage(message.image);
 }
 
 async function readQueue(): Promise<Unsent[]> {
-  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(PREFIX));
+  const keys = await storedKeys(PREFIX);
   const stored = await Promise.all(keys.map((key) => readStored(key, unsentSchema)));
+  // What cannot be read has no known author, and would otherwise stay through every sign-out.
+  await AsyncStorage.multiRemove(keys.filter((_, index) => !stored[index]));
   return stored.filter((message) => message !== undefined);
 }
 

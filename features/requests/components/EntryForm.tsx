@@ -20,7 +20,7 @@ import {
 } from '@domain/request';
 
 import { writeRequest } from '../api';
-import { useDraftForm } from '../drafts';
+import { droppedFilesSchema, useDraftForm } from '../drafts';
 import { useStrings } from '../locales';
 import { useIsManager } from '../store';
 
@@ -30,6 +30,7 @@ const formSchema = z.object({
   attachments: z.custom<ChosenFile[]>(),
 });
 type Entry = z.infer<typeof formSchema>;
+const restoredSchema = formSchema.extend({ text: z.string(), attachments: droppedFilesSchema });
 
 const SIDES = {
   coordinator: { write: 'replyToRequest', schema: formSchema.superRefine(checkReply) },
@@ -42,19 +43,26 @@ export function EntryForm({ request }: { request: ServiceRequest }): ReactNode {
   const format = useFormat();
   const side = useIsManager() ? 'manager' : 'coordinator';
   const status = request.status === 'new' ? 'inProgress' : request.status;
-  const { form, discard } = useDraftForm<Entry, Entry>(
-    request.id,
-    { status, text: '', attachments: [] },
-    zodResolver(SIDES[side].schema),
-  );
+  const { form, sendOnce, discard } = useDraftForm<Entry, Entry>({
+    name: request.id,
+    blank: { status, text: '', attachments: [] },
+    restoredSchema,
+    resolver: zodResolver(SIDES[side].schema),
+  });
   const { control, setValue } = form;
   const statusField = useField(control, 'status');
   const files = useField(control, 'attachments');
   useEffect(() => setValue('status', status), [setValue, status]);
 
   const sending = useWrite(
-    (entry: Entry, key) =>
-      writeRequest(SIDES[side].write, request.company.id, { ...entry, requestId: request.id, key }),
+    (entry: Entry, newKey) =>
+      sendOnce(newKey, (key) =>
+        writeRequest(SIDES[side].write, request.company.id, {
+          ...entry,
+          requestId: request.id,
+          key,
+        }),
+      ),
     (_, sent) => {
       discard();
       setValue('status', sent.status);

@@ -30,6 +30,7 @@ import {
   type FilledRequestForm,
   type RequestFormValues,
   resolverFor,
+  restoredFormSchema,
 } from '../request-form';
 
 const paramsSchema = z.object({
@@ -63,15 +64,16 @@ function NewRequest(params: Params): ReactNode {
   const hasForm = wide || params.type !== undefined;
   const labelOf = useFieldLabel(subject);
 
-  const { form, discard } = useDraftForm(
-    `new ${params.line}`,
-    useStartingValues(params),
-    resolverFor(subject),
-  );
+  const { form, sendOnce, discard } = useDraftForm({
+    name: params.line ?? 'new',
+    blank: useStartingValues(params),
+    restoredSchema: restoredFormSchema,
+    resolver: resolverFor(subject),
+  });
   const files = useField(form.control, 'attachments');
   const sending = useWrite(
-    (request: FilledRequestForm & RequestSubject, key) =>
-      writeRequest('fileRequest', company.id, { ...request, key }),
+    (request: FilledRequestForm & RequestSubject, newKey) =>
+      sendOnce(newKey, (key) => writeRequest('fileRequest', company.id, { ...request, key })),
     (id) => {
       discard();
       showToast(t('form.sent'));

@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { Button, Notice, Sheet, Text } from '@/components/ui';
 import { signOut } from '@/context/session';
 import { discardAllUnsent, useUnsent } from '@/features/chat';
+import { hasDrafts } from '@/lib/data';
 import { useCommonStrings } from '@/lib/i18n';
 
 import { useStrings } from '../locales';
@@ -29,7 +30,7 @@ export function SignOutButton(): ReactNode {
           footer={
             <>
               <Button
-                variant={unsent > 0 ? 'danger' : 'primary'}
+                variant={unsent > 0 || hasDrafts() ? 'danger' : 'primary'}
                 label={t('signOut')}
                 onPress={() => void discardAllUnsent().finally(signOut)}
               />
@@ -38,6 +39,7 @@ export function SignOutButton(): ReactNode {
           }
         >
           {unsent > 0 && <Notice tone="warning" text={t('unsent', { count: unsent })} />}
+          {hasDrafts() && <Notice tone="warning" text={t('drafts')} />}
           <Text color="muted">{t('signOutEffect')}</Text>
         </Sheet>
       )}
