@@ -164,6 +164,34 @@ test('a document can be signed through its last day, and not after', async () =>
   );
 });
 
+test('a withdrawn document is closed to the company, and a signed one cannot be withdrawn', async () => {
+  const { company, api, manager, bytes, id, read, mail, confirm } = await pendingDocument();
+  const withdraw = (by, documentId = id) =>
+    by.rpc('withdraw_document', { p_document_id: documentId });
+  const { path } = (await read()).file;
+  const code = await mail();
+  await expect(withdraw(api)).rejects.toMatchObject({ status: 403 });
+  await expect(withdraw(await apiAs(await createStaff('manager')))).rejects.toMatchObject({
+    status: 404,
+  });
+
+  await withdraw(manager);
+  await withdraw(manager);
+  await expect(read()).rejects.toMatchObject({ status: 404, code: 'document_withdrawn' });
+  expect(await confirm(code)).toMatchObject({ code: 'document_withdrawn' });
+  expect((await api.rpc('list_documents')).rows).toEqual([]);
+  expect((await api.rpc('list_notifications')).rows).toEqual([]);
+  expect(await storedBytes(api, 'documents', path)).toBeNull();
+  expect((await api.client.storage.from('attachments').list(company.id)).data).toEqual([]);
+  expect((await manager.rpc('list_documents')).rows).toMatchObject([{ id, state: 'withdrawn' }]);
+  expect(await storedBytes(manager, 'documents', path)).toEqual(bytes);
+
+  const documentId = await issueDocument(manager, company.id);
+  await confirm(await mail(documentId), { documentId });
+  expect(await api.rpc('count_unread_notifications')).toBe(0);
+  await expect(withdraw(manager, documentId)).rejects.toMatchObject({ code: 'document_signed' });
+});
+
 test('only the company and its manager read a document, and neither can change it', async () => {
   const { company, api, manager, bytes, id, read, confirm } = await pendingDocument();
   const other = await managedCompany();

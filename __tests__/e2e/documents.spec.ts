@@ -5,6 +5,7 @@ import { blankPdf, issueDocument, signCodesOf } from '@/dev/fixtures/files';
 
 import { button, expect, expectFinished, openAs, shown, test } from '../support/browser';
 import { attach } from '../support/choose-files';
+import { pollNow } from '../support/faults';
 import { managedCompany, sha256, wrongCode } from '../support/managed-company';
 
 async function mailedCode(page, email) {
@@ -51,6 +52,14 @@ test('acceptance 11: three wrong codes lock signing for 10 minutes', async ({
   await page.reload();
   await expect(page.getByRole('timer')).toHaveText(/Try again in\s*09:\d\d/);
   await expect(button(page, 'Sign')).toBeDisabled();
+
+  await desk.getByRole('button', { name: /^Annex 4/ }).click();
+  await button(desk, 'Withdraw').click();
+  await expect(shown(desk, 'will no longer be able to open or sign it')).toBeVisible();
+  await button(desk, 'Withdraw').click();
+  await expect(desk.getByRole('button', { name: /^Annex 4.*Withdrawn/ })).toBeVisible();
+  await pollNow(page);
+  await expect(shown(page, 'Your manager has taken this document back')).toBeVisible();
 });
 
 test('a document is read, signed with the mailed code and downloaded unchanged @desktop', async ({

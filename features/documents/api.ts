@@ -54,3 +54,7 @@ export async function issueDocument(
   const file = await uploadFile(ATTACHMENTS_BUCKET, document.companyId, document.file);
   await invoke('issueDocument', { ...document, file, key }, z.unknown());
 }
+
+export async function withdrawDocument(id: string): Promise<void> {
+  await rpc('withdraw_document', { p_document_id: id }, z.unknown());
+}

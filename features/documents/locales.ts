@@ -9,12 +9,13 @@ export const useStrings = defineStrings('documents', {
     signBy: 'Sign by',
     file: 'File',
     hash: 'SHA-256 of the file',
-    states: { pending: 'Pending', signed: 'Signed', expired: 'Expired' },
+    states: { pending: 'Pending', signed: 'Signed', expired: 'Expired', withdrawn: 'Withdrawn' },
     groups: { pending: 'Awaiting signature', signed: 'Signed', expired: 'Expired' },
     standing: {
       pending: 'Sign by {{date}}',
       signed: '{{name}}, {{date}}',
       expired: 'Was due {{date}}',
+      withdrawn: 'Hidden from the company',
     },
     empty: {
       title: 'No documents yet',
@@ -52,7 +53,15 @@ export const useStrings = defineStrings('documents', {
       empty: 'No documents here',
       emptyHint: 'Issue a PDF to one of your companies, or change the filters.',
     },
+    withdraw: {
+      action: 'Withdraw',
+      question: 'Withdraw the document?',
+      effect:
+        '{{company}} will no longer be able to open or sign it. A copy that they have already downloaded stays with them.',
+      done: 'Document withdrawn',
+    },
     errors: {
+      document_withdrawn: 'Your manager has taken this document back. There is nothing to sign.',
       sign_code_wrong: 'That code is not right. Use the one from the latest e-mail.',
       sign_code_expired: 'The code has expired. Ask for a new one.',
       sign_code_not_sent: 'The e-mail with the code could not be sent. Try again in a moment.',
@@ -74,12 +83,18 @@ export const useStrings = defineStrings('documents', {
     signBy: 'Підписати до',
     file: 'Файл',
     hash: 'SHA-256 файлу',
-    states: { pending: 'На підписі', signed: 'Підписано', expired: 'Прострочено' },
+    states: {
+      pending: 'На підписі',
+      signed: 'Підписано',
+      expired: 'Прострочено',
+      withdrawn: 'Відкликано',
+    },
     groups: { pending: 'Очікують на підпис', signed: 'Підписані', expired: 'Прострочені' },
     standing: {
       pending: 'Підписати до {{date}}',
       signed: '{{name}}, {{date}}',
       expired: 'Строк минув {{date}}',
+      withdrawn: 'Приховано від компанії',
     },
     empty: {
       title: 'Документів ще немає',
@@ -121,7 +136,15 @@ export const useStrings = defineStrings('documents', {
       empty: 'Тут немає документів',
       emptyHint: 'Надішліть PDF одній зі своїх компаній або змініть фільтри.',
     },
+    withdraw: {
+      action: 'Відкликати',
+      question: 'Відкликати документ?',
+      effect:
+        '{{company}} більше не зможе відкрити чи підписати його. Уже завантажена копія залишиться в компанії.',
+      done: 'Документ відкликано',
+    },
     errors: {
+      document_withdrawn: 'Менеджер відкликав цей документ. Підписувати його не потрібно.',
       sign_code_wrong: 'Код неправильний. Введіть код з останнього листа.',
       sign_code_expired: 'Строк дії коду минув. Запросіть новий.',
       sign_code_not_sent: 'Не вдалося надіслати лист із кодом. Спробуйте трохи згодом.',

@@ -1,4 +1,4 @@
-create type public.document_state as enum ('pending', 'signed', 'expired');
+create type public.document_state as enum ('pending', 'signed', 'expired', 'withdrawn');
 
 create table public.documents (
   id uuid primary key default gen_random_uuid(),
@@ -20,7 +20,9 @@ create table public.documents (
   signer_name text,
   signer_email text,
   signed_at timestamptz,
-  check (num_nonnulls(signed_by, signer_name, signer_email, signed_at) in (0, 4))
+  withdrawn_at timestamptz,
+  check (num_nonnulls(signed_by, signer_name, signer_email, signed_at) in (0, 4)),
+  check (signed_at is null or withdrawn_at is null)
 );
 create index documents_list_idx on public.documents (company_id, position desc);
 create index documents_file_idx on public.documents (file_path);
@@ -29,8 +31,12 @@ create trigger signed_is_final before update or delete on public.documents
 for each row when (old.signed_at is not null) execute function private.forbid_rewrite();
 
 alter table public.documents enable row level security;
+-- A withdrawn file may have been meant for someone else, so only the manager still sees it.
 create policy "of a visible company" on public.documents for select to authenticated
-using (company_id in (select id from public.companies));
+using (
+  company_id in (select id from public.companies)
+  and (withdrawn_at is null or company_id in (select private.my_managed_company_ids()))
+);
 grant select on public.documents to authenticated;
 
 -- Only issueDocument writes here. A client that could upload could also get an upload link first,
@@ -47,6 +53,7 @@ create function private.state_of_document(d public.documents) returns public.doc
 language sql stable
 return case
   when d.signed_at is not null then 'signed'::public.document_state
+  when d.withdrawn_at is not null then 'withdrawn'
   when d.sign_by < private.kyiv_day(now()) then 'expired'
   else 'pending'
 end;
@@ -118,3 +125,24 @@ begin
   );
   return private.remember(p_manager_id, p_key, p_request, jsonb_build_object('id', v_id));
 end $$;
+
+-- Takes back an unsigned document, with its notices and their mail if that has not gone yet. The
+-- topic's lock is the one that signing takes, so whichever comes first stands.
+create function public.withdraw_document(p_document_id uuid) returns void
+language plpgsql security definer set search_path = '' as $$
+declare
+  me public.staff := private.require_staff('manager');
+  v_company uuid := (select company_id from public.documents where id = p_document_id);
+begin
+  perform private.require_managed(me.id, v_company);
+  perform private.next_revision(v_company, 'documents');
+  update public.documents set withdrawn_at = coalesce(withdrawn_at, now())
+  where id = p_document_id and signed_at is null;
+  if not found then perform private.refuse(409, 'document_signed'); end if;
+
+  perform private.next_revision(v_company, 'notifications');
+  delete from public.notifications n using public.coordinators c
+  where c.company_id = v_company and n.coordinator_id = c.id
+    and n.path = '/documents/' || p_document_id;
+end $$;
+grant execute on function public.withdraw_document to authenticated;

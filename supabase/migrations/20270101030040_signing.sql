@@ -33,10 +33,6 @@ language sql stable set search_path = '' as $$
     on c.coordinator_id = p_coordinator_id and c.document_id = p_document_id and c.expires_at > now()
 $$;
 
-create function private.my_signing_state(p_document_id uuid) returns jsonb
-language sql stable security definer set search_path = ''
-return private.signing_state((private.my_coordinator()).id, p_document_id);
-
 create function private.company_document(p_company_id uuid, p_document_id uuid)
 returns public.documents language plpgsql stable set search_path = '' as $$
 declare
@@ -44,17 +40,16 @@ declare
 begin
   select * into d from public.documents where id = p_document_id and company_id = p_company_id;
   if not found then perform private.refuse(404, 'not_found'); end if;
+  if d.withdrawn_at is not null then perform private.refuse(404, 'document_withdrawn'); end if;
   return d;
 end $$;
 
 create function public.get_document(p_document_id uuid) returns jsonb
-language sql stable set search_path = '' as $$
-  select private.document_summary(d) || jsonb_build_object('signing', private.my_signing_state(d.id))
-  from private.company_document(private.require_company(), p_document_id) d
+language sql stable security definer set search_path = '' as $$
+  select private.document_summary(d) || jsonb_build_object('signing', private.signing_state(me.id, d.id))
+  from private.require_coordinator() me, private.company_document(me.company_id, p_document_id) d
 $$;
-
-grant execute on function private.my_signing_state, private.company_document, public.get_document
-to authenticated;
+grant execute on function public.get_document to authenticated;
 
 create function public.document_for_signer(p_coordinator_id uuid, p_document_id uuid) returns jsonb
 language sql stable security definer set search_path = '' as $$
@@ -109,6 +104,7 @@ end $$;
 create function public.confirm_sign(p_coordinator_id uuid, p_key uuid, p_request jsonb)
 returns jsonb language plpgsql security definer set search_path = '' as $$
 declare
+  v_company uuid := private.company_of(p_coordinator_id);
   v_document uuid := p_request ->> 'documentId';
   v_result jsonb := private.recall(p_coordinator_id, p_key, p_request);
   v_signing jsonb;
@@ -128,6 +124,12 @@ begin
     set signed_by = c.id, signer_name = c.full_name, signer_email = c.email, signed_at = now()
     from public.coordinators c where d.id = v_document and c.id = p_coordinator_id;
     delete from private.sign_attempts where coordinator_id = p_coordinator_id;
+
+    -- It no longer waits for any of the signer's colleagues either.
+    perform private.next_revision(v_company, 'notifications');
+    update public.notifications n set read_at = now() from public.coordinators c
+    where c.company_id = v_company and n.coordinator_id = c.id and n.read_at is null
+      and n.path = '/documents/' || v_document;
   else
     insert into private.sign_attempts as a values (p_coordinator_id, 1)
     on conflict (coordinator_id) do update set failures = a.failures + 1;

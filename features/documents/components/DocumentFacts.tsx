@@ -54,7 +54,9 @@ export function DocumentFacts({ document }: { document: DocumentSummary }): Reac
       <Divided>
         <Fact name={t('state')} value={<StateBadge state={document.state} />} />
         <Fact name={t('issued')} value={format.date(document.issuedAt, 'date')} />
-        {!signature && <Fact name={t('signBy')} value={format.date(document.signBy, 'date')} />}
+        {!signature && document.state !== 'withdrawn' && (
+          <Fact name={t('signBy')} value={format.date(document.signBy, 'date')} />
+        )}
         <Fact name={t('file')} value={`PDF · ${format.bytes(document.file.size)}`} />
         <CopyFact name={t('hash')} value={document.sha256} />
       </Divided>

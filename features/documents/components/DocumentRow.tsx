@@ -1,5 +1,6 @@
 import FileCheck from 'lucide-react-native/icons/file-check';
 import FileClock from 'lucide-react-native/icons/file-clock';
+import FileMinus from 'lucide-react-native/icons/file-minus';
 import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -16,6 +17,7 @@ const LOOKS = {
   pending: { icon: FileClock, tone: 'warning' },
   signed: { icon: FileCheck, tone: 'success' },
   expired: { icon: FileX, tone: 'danger' },
+  withdrawn: { icon: FileMinus, tone: 'neutral' },
 } as const;
 
 export function StateBadge({ state }: { state: DocumentState }): ReactNode {

@@ -1,10 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
+import FileMinus from 'lucide-react-native/icons/file-minus';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Screen } from '@/components/shell';
 import { Loaded } from '@/components/status';
-import { Card, Column, Notice, Text } from '@/components/ui';
+import { Card, Column, EmptyState, Notice, Text } from '@/components/ui';
 import { useLayout } from '@/lib/layout';
 import { sizes, space } from '@/lib/theme';
 import type { DocumentDetail } from '@domain/document';
@@ -37,6 +38,18 @@ export function DocumentScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const loading = useDocument(id);
   const sign = loading.data?.state === 'pending' && <SignAction key={id} document={loading.data} />;
+
+  if (loading.error?.code === 'document_withdrawn') {
+    return (
+      <Screen title={t('document')} back="/documents">
+        <EmptyState
+          icon={FileMinus}
+          title={t('withdraw.done')}
+          hint={t('errors.document_withdrawn')}
+        />
+      </Screen>
+    );
+  }
 
   return (
     <Screen

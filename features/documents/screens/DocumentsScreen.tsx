@@ -11,6 +11,8 @@ import { DocumentRow } from '../components/DocumentRow';
 import { useStrings } from '../locales';
 import { useDocuments } from '../store';
 
+const COMPANY_STATES = documentStateSchema.exclude(['withdrawn']).options;
+
 export function DocumentsScreen(): ReactNode {
   const t = useStrings();
   const lists = {
@@ -18,7 +20,7 @@ export function DocumentsScreen(): ReactNode {
     signed: useDocuments({ states: ['signed'] }),
     expired: useDocuments({ states: ['expired'] }),
   };
-  const states = documentStateSchema.options.filter((state) => lists[state].data?.rows.length);
+  const states = COMPANY_STATES.filter((state) => lists[state].data?.rows.length);
 
   return (
     <Screen title={t('title')}>

@@ -3,12 +3,12 @@ import { type ReactNode, useState } from 'react';
 
 import { FilterChip } from '@/components/form';
 import { Loaded, ShowMore } from '@/components/status';
-import { Card, Columns, Divided, EmptyState, Row, Section, Sheet } from '@/components/ui';
+import { Card, Columns, Divided, EmptyState, Row, Section } from '@/components/ui';
 import { CompanyChip } from '@/features/companies';
-import { type DocumentState, documentStateSchema } from '@domain/document';
+import { type DocumentState, documentStateSchema, type DocumentSummary } from '@domain/document';
 
-import { DocumentFacts } from '../components/DocumentFacts';
 import { DocumentRow } from '../components/DocumentRow';
+import { IssuedSheet } from '../components/IssuedSheet';
 import { IssueForm } from '../components/IssueForm';
 import { useStrings } from '../locales';
 import { useDocuments } from '../store';
@@ -17,9 +17,10 @@ function IssuedDocuments(): ReactNode {
   const t = useStrings();
   const [states, setStates] = useState<DocumentState[]>([]);
   const [companyIds, setCompanyIds] = useState<string[]>([]);
-  const [openId, setOpenId] = useState<string>();
+  const [opened, setOpened] = useState<DocumentSummary>();
   const documents = useDocuments({ states, companyIds });
-  const open = documents.data?.rows.find(({ id }) => id === openId);
+  // It stays open if a change of state takes it out of the filtered list.
+  const open = documents.data?.rows.find(({ id }) => id === opened?.id) ?? opened;
 
   return (
     <Card gap="sm">
@@ -46,7 +47,7 @@ function IssuedDocuments(): ReactNode {
                   withCompany
                   key={row.id}
                   document={row}
-                  onPress={() => setOpenId(row.id)}
+                  onPress={() => setOpened(row)}
                 />
               ))}
             </Divided>
@@ -54,11 +55,7 @@ function IssuedDocuments(): ReactNode {
         }
       </Loaded>
       <ShowMore list={documents} />
-      {open && (
-        <Sheet title={open.title} subtitle={open.companyName} onClose={() => setOpenId(undefined)}>
-          <DocumentFacts document={open} />
-        </Sheet>
-      )}
+      {open && <IssuedSheet document={open} onClose={() => setOpened(undefined)} />}
     </Card>
   );
 }

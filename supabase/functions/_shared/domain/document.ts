@@ -6,7 +6,8 @@ import { oneTimeCodeSchema, shortTextSchema } from './text.ts';
 
 export const DOCUMENTS_BUCKET = 'documents';
 
-export const documentStateSchema = z.enum(['pending', 'signed', 'expired']);
+/** Only the manager sees a withdrawn document. */
+export const documentStateSchema = z.enum(['pending', 'signed', 'expired', 'withdrawn']);
 export type DocumentState = z.infer<typeof documentStateSchema>;
 
 export const documentSummarySchema = z.object({
