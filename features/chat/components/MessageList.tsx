@@ -86,8 +86,9 @@ export function MessageList({ ref, thread, items }: MessageListProps): ReactNode
 }
 
 const styles = StyleSheet.create({
-  // The scroll bar runs in the margin, clear of the bubbles.
-  list: { flex: 1, marginHorizontal: -space.lg, outlineOffset: -2 },
+  // The scroll bar runs in the margin, clear of the bubbles. On the web the list drops
+  // marginHorizontal.
+  list: { flex: 1, marginLeft: -space.lg, marginRight: -space.lg, outlineOffset: -2 },
   item: { paddingHorizontal: space.lg, paddingBottom: space.md },
   day: { paddingTop: space.xs, paddingBottom: space.md },
 });

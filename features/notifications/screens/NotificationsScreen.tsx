@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 
 import { BarAction, Screen, usePullToRefresh } from '@/components/shell';
 import { Loaded, ShowMore, TaskStatus } from '@/components/status';
-import { Divider, EmptyState } from '@/components/ui';
+import { Card, Column, Divider, EmptyState } from '@/components/ui';
 import { useOnline, useWrite } from '@/lib/data';
 import { useLayout } from '@/lib/layout';
 import { space } from '@/lib/theme';
@@ -24,6 +24,7 @@ export function NotificationsScreen(): ReactNode {
   const list = useNotifications();
   const unread = useUnreadNotifications();
   const reading = useWrite((throughId: number) => markRead(0, throughId));
+  const Ground = wide ? Card : Column;
   const newest = list.data?.rows[0];
 
   const readAll = newest && Boolean(unread) && (
@@ -45,31 +46,34 @@ export function NotificationsScreen(): ReactNode {
       scroll={false}
     >
       <TaskStatus task={reading} />
-      <Loaded from={list}>
-        {({ rows }) =>
-          rows.length === 0 ? (
-            <EmptyState icon={Bell} title={t('empty.title')} hint={t('empty.hint')} />
-          ) : (
-            <LegendList
-              {...pull}
-              data={rows}
-              keyExtractor={({ id }) => String(id)}
-              renderItem={({ item }) => <NotificationRow notification={item} />}
-              estimatedItemSize={100}
-              recycleItems
-              ItemSeparatorComponent={Divider}
-              ListFooterComponent={<ShowMore list={list} />}
-              ListFooterComponentStyle={styles.footer}
-              style={styles.list}
-            />
-          )
-        }
-      </Loaded>
+      <Ground grow style={wide && styles.card}>
+        <Loaded from={list}>
+          {({ rows }) =>
+            rows.length === 0 ? (
+              <EmptyState icon={Bell} title={t('empty.title')} hint={t('empty.hint')} />
+            ) : (
+              <LegendList
+                {...pull}
+                data={rows}
+                keyExtractor={({ id }) => String(id)}
+                renderItem={({ item }) => <NotificationRow notification={item} />}
+                estimatedItemSize={100}
+                recycleItems
+                ItemSeparatorComponent={Divider}
+                ListFooterComponent={<ShowMore list={list} />}
+                ListFooterComponentStyle={styles.footer}
+                style={styles.list}
+              />
+            )
+          }
+        </Loaded>
+      </Ground>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { flex: 1, marginTop: -space.sm, marginHorizontal: -space.sm },
-  footer: { paddingVertical: space.md },
+  card: { marginBottom: space.xl },
+  list: { flex: 1, marginTop: -space.sm, marginLeft: -space.sm, marginRight: -space.sm },
+  footer: { paddingTop: space.md, paddingBottom: space.md },
 });

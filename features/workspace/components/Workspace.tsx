@@ -22,7 +22,10 @@ function SectionTabs(): ReactNode {
     label: t('more'),
     icon: LayoutGrid,
     current: !tabs.some((tab) => tab.current),
-    unread: sumBy(sections, ({ tab, unread = 0 }) => (tab ? 0 : unread)),
+    // Notifications repeat what the other badges count, and the bell shows their number.
+    unread: sumBy(sections, ({ tab, href, unread = 0 }) =>
+      tab || href === '/notifications' ? 0 : unread,
+    ),
   };
   return <TabBar destinations={tabs.length < sections.length ? [...tabs, more] : tabs} />;
 }

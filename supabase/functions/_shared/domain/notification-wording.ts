@@ -5,6 +5,7 @@ import type { Bilingual, Language } from './language.ts';
 import { formatCount, formatMoney } from './money.ts';
 import type { Notice } from './notification.ts';
 import { formatPhone } from './phone.ts';
+import { REPORT_NAMES } from './report-wording.ts';
 import { REQUEST_STATUS_NAMES, REQUEST_TYPE_NAMES } from './request.ts';
 
 const WORDS = {
@@ -40,8 +41,8 @@ export interface WordedNotice {
 const present = (...texts: (string | null | false)[]): string[] =>
   texts.filter((text): text is string => Boolean(text));
 
-const lineName = ({ label, msisdn }: { label: string | null; msisdn: string }): string =>
-  present(label, formatPhone(msisdn)).join(' · ');
+const lineName = ({ label, msisdn }: { label: string | null; msisdn: string }): string[] =>
+  present(label, formatPhone(msisdn));
 
 /** Plain text, for the list in the app and for mail alike. */
 export function wordNotice({ kind, details }: Notice, language: Language): WordedNotice {
@@ -57,7 +58,7 @@ export function wordNotice({ kind, details }: Notice, language: Language): Worde
       return {
         title: `${CHANGE_NAMES[type][language]}: ${say(outcome)}`,
         lines: line
-          ? present(lineName(line), error)
+          ? present(...lineName(line), error)
           : present(tally('changed', done), tally('unchanged', failed), error),
         tone: failed === 0 ? 'success' : 'danger',
       };
@@ -68,7 +69,7 @@ export function wordNotice({ kind, details }: Notice, language: Language): Worde
         title: say(reached > 0 ? 'limitReached' : 'limitNear'),
         lines: line
           ? [
-              lineName(line),
+              ...lineName(line),
               `${say('spent')} ${money(line.spend)} ${say('of')} ${money(line.monthlyLimit)}`,
             ]
           : present(tally('atLimit', reached), tally('nearLimit', near)),
@@ -86,10 +87,13 @@ export function wordNotice({ kind, details }: Notice, language: Language): Worde
       };
     case 'reportReady':
     case 'reportFailed': {
-      const days = [details.periodFrom, details.periodTo];
+      const days = [...new Set([details.periodFrom, details.periodTo])];
       return {
         title: say(kind),
-        lines: [days.map((day) => formatKyiv(day, 'numericDate', language)).join(' – ')],
+        lines: [
+          REPORT_NAMES[details.type][language],
+          days.map((day) => formatKyiv(day, 'numericDate', language)).join(' – '),
+        ],
         tone: kind === 'reportReady' ? 'success' : 'danger',
       };
     }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { operationTypeSchema } from './change.ts';
+import { reportTypeSchema } from './report.ts';
 import { requestStatusSchema, requestTypeSchema } from './request.ts';
 
 export const notificationCategorySchema = z.enum([
@@ -43,7 +44,7 @@ export const noticeSchema = z.discriminatedUnion('kind', [
   }),
   z.object({
     kind: z.enum(['reportReady', 'reportFailed']),
-    details: z.object({ type: z.string(), periodFrom: z.string(), periodTo: z.string() }),
+    details: z.object({ type: reportTypeSchema, periodFrom: z.string(), periodTo: z.string() }),
   }),
   z.object({
     kind: z.literal('requestUpdate'),
