@@ -1,36 +1,17 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
-import * as imagePicker from 'expo-image-picker';
 import { openBrowserAsync } from 'expo-web-browser';
 
 import { blankPdf, issueDocument, pngOfSize, signCodesOf } from '@/dev/fixtures/files';
 
 import { managedCompany, sha256, storedBytes } from '../support/managed-company';
 import { fill, launch, press } from '../support/native';
+import { askCamera, askPhotos, pickers, picks } from '../support/pickers';
 
-// These open the system's own screens.
-jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-jest.mock('expo-image-picker', () => ({
-  ...jest.requireActual('expo-image-picker'),
-  launchCameraAsync: jest.fn(),
-  launchImageLibraryAsync: jest.fn(),
-  requestCameraPermissionsAsync: jest.fn(),
-  requestMediaLibraryPermissionsAsync: jest.fn(),
-}));
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
-
-function picks(picker, name, bytes) {
-  const file = new File(Paths.cache, sha256(bytes));
-  file.write(new Uint8Array(bytes));
-  picker.mockResolvedValueOnce({ assets: [{ uri: file.uri, name, fileName: name }] });
-}
 
 test('a request takes a shot, a photo and a file, asking for each permission only then', async () => {
   const { company, api } = await managedCompany();
   const [shot, photo, statement] = [pngOfSize(2048), pngOfSize(4096), blankPdf()];
-  const askCamera = imagePicker.requestCameraPermissionsAsync;
-  const askPhotos = imagePicker.requestMediaLibraryPermissionsAsync;
   await launch('/requests/new', company.email);
   await press(/^Other/, 'radio');
   await fill('Subject', 'Damaged parcel');
@@ -46,19 +27,19 @@ test('a request takes a shot, a photo and a file, asking for each permission onl
   askPhotos.mockResolvedValueOnce({ granted: false });
   await press('Choose from photos');
   await screen.findByText(/no access to your photos/);
-  expect(imagePicker.launchCameraAsync).not.toHaveBeenCalled();
-  expect(imagePicker.launchImageLibraryAsync).not.toHaveBeenCalled();
+  expect(pickers.camera).not.toHaveBeenCalled();
+  expect(pickers.photos).not.toHaveBeenCalled();
 
-  picks(getDocumentAsync, 'Заява №3.pdf', statement);
+  picks(pickers.files, 'Заява №3.pdf', statement);
   await press('Choose a file instead');
   await screen.findByText('Заява №3.pdf');
 
   askCamera.mockResolvedValue({ granted: true });
   askPhotos.mockResolvedValue({ granted: true });
   for (const [source, picker, name, bytes, shown] of [
-    ['Choose a file', getDocumentAsync, 'scan.png', Buffer.alloc(0), '“scan.png” is empty.'],
-    ['Take a photo', imagePicker.launchCameraAsync, null, shot, /^Photo .*\.png$/],
-    ['Choose from photos', imagePicker.launchImageLibraryAsync, 'IMG_7.PNG', photo, 'IMG_7.png'],
+    ['Choose a file', pickers.files, 'scan.png', Buffer.alloc(0), '“scan.png” is empty.'],
+    ['Take a photo', pickers.camera, null, shot, /^Photo .*\.png$/],
+    ['Choose from photos', pickers.photos, 'IMG_7.PNG', photo, 'IMG_7.png'],
   ]) {
     picks(picker, name, bytes);
     await press(/^Attach files/);

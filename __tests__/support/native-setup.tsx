@@ -27,3 +27,12 @@ jest.mock('expo-network', () => ({
 jest.mock('@legendapp/list/react-native', () => ({
   LegendList: jest.requireActual('react-native').FlatList,
 }));
+// These open the system's own screens.
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-image-picker', () => ({
+  ...jest.requireActual('expo-image-picker'),
+  launchCameraAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+  requestCameraPermissionsAsync: jest.fn(),
+  requestMediaLibraryPermissionsAsync: jest.fn(),
+}));
