@@ -4,6 +4,8 @@ const aliases = {
 };
 const modulePathIgnorePatterns = ['<rootDir>/.local/', '<rootDir>/dist/'];
 
+const dropClosedConnections = '<rootDir>/__tests__/support/drop-closed-connections.ts';
+
 const inNode = (displayName, options) => ({
   displayName,
   testEnvironment: 'node',
@@ -32,7 +34,7 @@ const onPhone = (platform) => {
     preset: `jest-expo/${platform}`,
     testEnvironment: '<rootDir>/__tests__/support/native-environment.js',
     testMatch: ['<rootDir>/__tests__/native/**/*.test.{ts,tsx}'],
-    setupFilesAfterEnv: ['<rootDir>/__tests__/support/native-setup.tsx'],
+    setupFilesAfterEnv: ['<rootDir>/__tests__/support/native-setup.tsx', dropClosedConnections],
     // renderRouter turns fake timers on, but screens that wait for a real backend need real ones.
     fakeTimers: {
       doNotFake: [
@@ -64,6 +66,7 @@ module.exports = {
     }),
     inNode('backend', {
       testMatch: ['<rootDir>/__tests__/backend/**/*.test.ts'],
+      setupFilesAfterEnv: [dropClosedConnections],
       setupFiles: ['<rootDir>/__tests__/support/seed-properties.ts'],
     }),
     onPhone('ios'),

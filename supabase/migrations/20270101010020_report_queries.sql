@@ -16,9 +16,10 @@ create function private.kyiv_seconds(p_at timestamptz) returns bigint
 language sql immutable parallel safe
 return floor(date_part('epoch', p_at at time zone 'Europe/Kyiv'))::bigint;
 
--- Queries that add up the ledger take at most 1,000 lines a statement.
+-- Queries that add up the ledger take at most 1,000 lines a statement: those with charges, and for
+-- a register all the others too.
 create function private.page_of_lines(
-  p private.report_filter, p_cursor jsonb, p_limit int,
+  p private.report_filter, p_cursor jsonb, p_limit int, p_with_uncharged boolean default false,
   out lines private.report_lines[], out next json
 ) language plpgsql stable set search_path = '' as $$
 declare
@@ -27,9 +28,12 @@ declare
 begin
   lines := array(
     select l from private.lines_within(p) l
-    where l.place between v_first and v_first + v_size order by l.place
+    where l.place >= v_first and (l.charged or p_with_uncharged and (l.held or l.unused))
+    order by l.place limit v_size + 1
   );
-  next := case when cardinality(lines) > v_size then json_build_object('place', v_first + v_size) end;
+  if cardinality(lines) > v_size then
+    next := json_build_object('place', lines[v_size + 1].place);
+  end if;
   lines := lines[:v_size];
 end $$;
 
@@ -52,9 +56,9 @@ returns json language sql stable set search_path = '' as $$
       service_ids, monthly_limit,
       (select coalesce(sum(amount), 0) from private.charges_within(p) t where t.line_id = l.line_id)
     )
-    from unnest(page.lines) l where held or charged or unused order by place
+    from unnest(page.lines) l order by place
   ))
-  from private.page_of_lines(p, p_cursor, p_limit) page
+  from private.page_of_lines(p, p_cursor, p_limit, true) page
 $$;
 
 create function private.query_unused_lines(p private.report_filter, p_cursor jsonb, p_limit int)
@@ -88,7 +92,6 @@ returns table (
     select t.category, sum(t.net) as net, sum(t.vat) as vat, sum(t.levy) as levy, sum(t.amount)
     from private.charges_within(p) t where t.line_id = l.line_id group by 1
   ) sums
-  where l.charged
 $$;
 
 create function private.query_line_totals(p private.report_filter, p_cursor jsonb, p_limit int)
@@ -126,7 +129,6 @@ returns json language sql stable set search_path = '' as $$
         select cost_centre, category, net, vat, levy, amount from private.charges_within(p) t
         where t.line_id = l.line_id offset 0
       ) t
-      where l.charged
       union all
       select null, null, category, net, vat, levy, amount from private.charges_within(p)
       where line_id is null and p.line_ids is null and p_cursor ->> 'place' is null

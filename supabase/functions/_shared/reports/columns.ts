@@ -31,6 +31,8 @@ export const COLUMNS = {
   total: money({ en: 'Total', uk: 'Разом' }),
 } satisfies Record<string, Column>;
 
+export const ACCOUNT_LEVEL: Bilingual = { en: 'Account-level', uk: 'На рівні рахунків' };
+
 export const AGREES_WITH = {
   balances: { en: 'Agrees with account balances', uk: 'Збігається з балансами рахунків' },
   bill: { en: 'Agrees with the itemised bill', uk: 'Збігається з деталізованим рахунком' },

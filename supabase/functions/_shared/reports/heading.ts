@@ -30,6 +30,7 @@ export const FILE_WORDS = {
     en: 'This report is in parts. Its totals are for all of them.',
     uk: 'Звіт поділено на частини. Підсумки наведено за всі частини разом.',
   },
+  overleaf: { en: 'continued', uk: 'продовження' },
   continued: { en: 'It continues in the next part.', uk: 'Продовження — у наступній частині.' },
   lastPart: { en: 'This is the last part.', uk: 'Це остання частина.' },
 } satisfies Record<string, Bilingual>;
@@ -41,6 +42,8 @@ export interface Heading {
   /** The last is the list of accounts, which can be long. */
   facts: [name: string, value: string][];
   figures: Figure[];
+  /** What a reader must not miss: that the period is empty, or not fully billed. */
+  warnings: string[];
   notes: string[];
 }
 
@@ -65,10 +68,9 @@ export function headingOf(scope: Scope, content: Content): Heading {
     [FILE_WORDS.cutOff, inKyiv(formatCutOff(scope))],
     [FILE_WORDS.accounts, scope.accounts.map((account) => account.accountNumber).join(', ')],
   ];
-  const notes = [
+  const warnings = [
     content.empty && FILE_WORDS.empty,
     scope.provisional && FILE_WORDS.provisionalNote,
-    ...(content.notes ?? []),
   ];
   return {
     title: REPORT_NAMES[scope.type][language],
@@ -78,7 +80,8 @@ export function headingOf(scope: Scope, content: Content): Heading {
       const unit = figure.main && figure.kind === 'money' ? `, ${currencyName(language)}` : '';
       return { ...figure, name: name[language] + unit };
     }),
-    notes: notes.flatMap((note) => (note ? note[language] : [])),
+    warnings: warnings.flatMap((warning) => (warning ? warning[language] : [])),
+    notes: content.notes?.map((note) => note[language]) ?? [],
   };
 }
 

@@ -52,9 +52,8 @@ async function work({ id, lease, scope, pace, checkpoint }: Job): Promise<object
 
   let place = checkpoint?.place ?? START;
   for (let table; (table = content.tables[place.table]);) {
-    const { rowsDone, rowCount } = progressAt(place, content.tables);
-    // With no rows left it reads on, or the last part would hold only a total.
-    if (writer.isFull() && rowsDone !== rowCount) break;
+    // A table with no rows left is read to its end, so that its total stays with its rows.
+    if (writer.isFull() && place.rows !== table.rowCount) break;
     const read = await readBatch(table, place, writer.batchRows);
     writer.add(read.batch);
     place = read.place;

@@ -4,9 +4,11 @@ import type { Language } from '../../domain/language.ts';
 import { formatCell } from '../../domain/report-table.ts';
 import type { Chart } from '../definition.ts';
 import type { Ink } from '../palette.ts';
+import { sumOf } from '../scope.ts';
 
 const NAME_WIDTH = 130;
-const VALUE_WIDTH = 76;
+const NAME_LEADING = 10;
+const VALUE_WIDTH = 84;
 
 const seriesInk = (index: number): Ink => (index === 0 ? 'navy' : 'onNavy');
 
@@ -25,7 +27,12 @@ export function drawChart(pages: Pages, chart: Chart, language: Language): void 
   const { name, kind, series = [], bars } = chart;
   const thickness = series.length > 1 ? 8 : 11;
   const rowHeight = thickness * Math.max(series.length, 1) + 4;
-  pages.reserve(SECTION_HEIGHT + bars.length * rowHeight);
+  const nameStyle = { face: pages.faces.text, size: 8, ink: 'text' } as const;
+  const rows = bars.map((bar) => {
+    const lines = nameStyle.face.wrap(bar.name, (NAME_WIDTH - 8) / nameStyle.size);
+    return { values: bar.values, lines, height: rowHeight + (lines.length - 1) * NAME_LEADING };
+  });
+  pages.reserve(SECTION_HEIGHT + sumOf(rows, (row) => row.height));
   pages.section(name[language]);
   drawLegend(
     pages,
@@ -38,14 +45,12 @@ export function drawChart(pages: Pages, chart: Chart, language: Language): void 
   const scale = (page.measure - NAME_WIDTH - VALUE_WIDTH) / (most - least || 1);
   const axis = MARGIN + NAME_WIDTH - least * scale;
 
-  for (const bar of bars) {
-    page.line(bar.name, MARGIN, pages.y + rowHeight / 2 + 2.7, {
-      face: faces.text,
-      size: 8,
-      ink: 'text',
-      within: NAME_WIDTH - 8,
-    });
-    bar.values.forEach((value, index) => {
+  for (const { values, lines, height } of rows) {
+    const baseline = pages.y + rowHeight / 2 + 2.7;
+    lines.forEach((run, index) =>
+      page.run(run, MARGIN, baseline + index * NAME_LEADING, nameStyle),
+    );
+    values.forEach((value, index) => {
       const y = pages.y + 3 + index * thickness;
       const width = Math.max(Math.abs(value) * scale, 0.5);
       const shape = { x: value < 0 ? axis - width : axis, y, width, height: thickness - 2 };
@@ -58,6 +63,6 @@ export function drawChart(pages: Pages, chart: Chart, language: Language): void 
         within: VALUE_WIDTH - 8,
       });
     });
-    pages.y += rowHeight;
+    pages.y += height;
   }
 }

@@ -10,7 +10,7 @@ const BAND_HEIGHT = 140;
 const GAP = 8;
 const TILE_HEIGHT = 48;
 const TILES_A_ROW = 4;
-const FACT_COLUMNS = [0, 0.42, 0.74, 1];
+const FACT_COLUMNS = [0, 0.508, 0.762, 1];
 
 function drawBand({ page, faces }: Pages, { title, subtitle }: Heading): void {
   page.box({ x: 0, y: 0, width: page.width, height: BAND_HEIGHT }, 'navy');
@@ -52,9 +52,10 @@ function drawFacts(pages: Pages, facts: Heading['facts']): void {
   // Line by line, since a company's accounts can fill more than the page.
   const [name = '', accounts = ''] = facts.at(-1) ?? [];
   pages.page.line(name, MARGIN, (pages.y += 7), nameStyle);
-  for (const run of valueStyle.face.wrap(accounts, measure / valueStyle.size)) {
+  const listStyle = { ...valueStyle, face: faces.boldFigures };
+  for (const run of listStyle.face.wrap(accounts, measure / listStyle.size)) {
     pages.reserve(12);
-    pages.page.run(run, MARGIN, (pages.y += 12), valueStyle);
+    pages.page.run(run, MARGIN, (pages.y += 12), listStyle);
   }
   pages.y += GAP;
 }
@@ -86,6 +87,18 @@ function drawFigures(pages: Pages, figures: Figure[], language: Language): void 
   });
 }
 
+function drawWarnings(pages: Pages, warnings: string[]): void {
+  if (warnings.length === 0) return;
+  pages.reserve(7 * GAP);
+  const { page, faces } = pages;
+  const y = pages.y + GAP;
+  const place = { x: MARGIN + 12, y: y + GAP, width: page.measure - 24 };
+  const style = { face: faces.bold, size: 8.5, ink: 'warning' } as const;
+  const height = page.paragraph(warnings.join(' '), place, style) + 2 * GAP;
+  page.box({ x: MARGIN, y, width: page.measure, height }, 'warningGround', 10);
+  pages.y = y + height;
+}
+
 function drawNotes(pages: Pages, notes: string[]): void {
   const style = { face: pages.faces.text, size: 8, ink: 'muted' } as const;
   pages.y += GAP / 2;
@@ -104,5 +117,6 @@ export function drawCover(pages: Pages, heading: Heading, language: Language): v
   pages.y = BAND_HEIGHT + 20;
   drawFacts(pages, heading.facts);
   drawFigures(pages, heading.figures, language);
+  drawWarnings(pages, heading.warnings);
   drawNotes(pages, heading.notes);
 }

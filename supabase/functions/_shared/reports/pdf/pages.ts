@@ -48,8 +48,9 @@ export class Pages {
     private readonly runningTitle: string,
   ) {}
 
-  fits(height: number): boolean {
-    return this.y + height <= this.page.height - BOTTOM;
+  /** The height that is left on the last page. */
+  get room(): number {
+    return this.page.height - BOTTOM - this.y;
   }
 
   turn(landscape = this.page.landscape): void {
@@ -69,12 +70,16 @@ export class Pages {
 
   /** Moves on to a new page unless this one has `height` left. */
   reserve(height: number, landscape = this.page.landscape): void {
-    if (landscape !== this.page.landscape || !this.fits(height)) this.turn(landscape);
+    if (landscape !== this.page.landscape || height > this.room) this.turn(landscape);
   }
 
-  section(name: string): void {
+  section(name: string, aside?: string): void {
+    const { page, faces } = this;
     this.y += this.y === TOP ? SECTION_HEIGHT / 2 : SECTION_HEIGHT;
-    this.page.line(name, MARGIN, this.y - 8, { face: this.faces.bold, size: 11, ink: 'accent' });
+    const y = this.y - 8;
+    const width = page.line(name, MARGIN, y, { face: faces.bold, size: 11, ink: 'accent' });
+    if (aside)
+      page.line(aside, MARGIN + width + 8, y, { face: faces.text, size: 7.5, ink: 'muted' });
   }
 
   /** Drawn last, when the number of pages is known. */

@@ -12,6 +12,8 @@ import { sumOf } from '../scope.ts';
 const PORTRAIT_CHARACTERS = 120;
 const CHARACTER_WIDTH = 0.57;
 const MAX_SIZE = 7.5;
+/** A word up to this much wider than its column is set smaller rather than broken. */
+const OVERRUN = 1.25;
 const PADDING = { x: 4, y: 2.2, band: 4 };
 /** A heading stays with its table's header and first rows. */
 const OPENING_HEIGHT = SECTION_HEIGHT + 70;
@@ -30,6 +32,9 @@ interface Track extends Column {
   set: Map<Cell, SetCell>;
 }
 
+const widthOf = ({ kind, width, total = 0 }: Column): number =>
+  isNumeric(kind) ? Math.max(width, formatCell(kind, total, 'en').length) : width;
+
 /** Draws one table, row by row, over as many pages as it takes. */
 export class TableDrawer {
   private readonly tracks: Track[];
@@ -37,6 +42,8 @@ export class TableDrawer {
   private readonly leading: number;
   private readonly header: SetCell[];
   private above: Cell[] | undefined;
+  /** Where a group's leading cells end. They wrap beside its next rows, and may outlast them. */
+  private groupBottom = 0;
 
   constructor(
     private readonly pages: Pages,
@@ -44,7 +51,7 @@ export class TableDrawer {
     private readonly language: Language,
   ) {
     const columns = table.columns
-      .map((column, index) => ({ ...column, index }))
+      .map((column, index) => ({ ...column, index, width: widthOf(column) }))
       .filter((column) => column.only !== 'xlsx');
     const characters = sumOf(columns, (column) => column.width);
     pages.reserve(OPENING_HEIGHT, characters > PORTRAIT_CHARACTERS);
@@ -67,39 +74,73 @@ export class TableDrawer {
     this.drawBand(this.header, 'navy');
   }
 
-  add(rows: Cell[][]): void {
-    const { pages, tracks } = this;
-    const grouped = this.table.grouped ?? 0;
-    for (const row of rows) {
-      const cells = tracks.map((track) => {
-        const cell = row[track.index] ?? null;
-        let set = track.set.get(cell);
-        if (!set) track.set.set(cell, (set = this.setCell(track, cell, false)));
-        return set;
-      });
+  /** `last` closes the table after these rows, with its totals if it has any. */
+  add(rows: Cell[][], last: boolean): void {
+    const totals = last ? this.setTotals() : [];
+    // The totals never stand alone on a page.
+    const kept = totals.length > 0 ? this.leading + 2 * PADDING.band : 0;
+    rows.forEach((row, index) => this.drawRow(row, index === rows.length - 1 ? kept : 0));
+    if (!last) return;
 
-      if (!pages.fits(this.heightOf(cells) + 2 * PADDING.y)) this.turnPage();
-      const { above } = this;
-      let repeats = grouped > 0;
-      for (let index = 0; index < grouped; index++) repeats &&= above?.[index] === row[index];
-
-      if (above && !repeats) pages.page.rule(pages.y);
-      if (repeats) pages.y -= PADDING.y;
-      this.drawCells(repeats ? cells.slice(grouped) : cells, PADDING.y);
-      this.above = row;
-    }
+    this.leaveGroup();
+    if (totals.length === 0) return this.pages.page.rule(this.pages.y);
+    if (kept > this.pages.room) this.turnPage();
+    this.drawBand(totals, 'tint');
   }
 
-  /** Closes the table with its totals, if it has any. */
-  end(): void {
+  private drawRow(row: Cell[], keptBelow: number): void {
+    const { pages } = this;
+    const grouped = this.table.grouped ?? 0;
+    let cells = this.tracks.map((track) => {
+      const cell = row[track.index] ?? null;
+      let set = track.set.get(cell);
+      if (!set) track.set.set(cell, (set = this.setCell(track, cell, false)));
+      return set;
+    });
+
+    let repeats = grouped > 0;
+    for (let index = 0; index < grouped; index++) repeats &&= this.above?.[index] === row[index];
+    if (!repeats) this.leaveGroup();
+    if (this.heightOf(cells, PADDING.y) + keptBelow > pages.room) {
+      cells = this.turnPageFor(cells);
+      repeats = false;
+    }
+
+    if (repeats) {
+      pages.y -= PADDING.y;
+    } else {
+      if (this.above) pages.page.rule(pages.y);
+      this.groupBottom = pages.y + this.heightOf(cells.slice(0, grouped), PADDING.y);
+    }
+    const own = cells.slice(grouped);
+    this.drawCells(repeats ? own : cells, PADDING.y);
+    pages.y += this.heightOf(own, PADDING.y);
+    this.above = row;
+  }
+
+  /** A row that is taller than a page fills whole pages first. Answers what is left of it. */
+  private turnPageFor(cells: SetCell[]): SetCell[] {
+    this.turnPage();
+    if (this.heightOf(cells, PADDING.y) <= this.pages.room) return cells;
+    const fitting = Math.floor((this.pages.room - 2 * PADDING.y) / this.leading);
+    const cut = (from: number, to?: number): SetCell[] =>
+      cells.map(({ style, lines }) => ({ style, lines: lines.slice(from, to) }));
+    this.drawCells(cut(0, fitting), PADDING.y);
+    return this.turnPageFor(cut(fitting));
+  }
+
+  private leaveGroup(): void {
+    this.pages.y = Math.max(this.pages.y, this.groupBottom);
+  }
+
+  private setTotals(): SetCell[] {
     const cells = this.tracks.flatMap((track) =>
       track.total === undefined ? [] : this.setCell(track, track.total, true),
     );
     const [first] = this.tracks;
-    if (!first || cells.length === 0) return this.pages.page.rule(this.pages.y);
-    if (!this.pages.fits(this.leading + 2 * PADDING.band)) this.turnPage();
+    if (!first || cells.length === 0) return [];
     const name = this.setCell({ ...first, kind: 'text' }, FILE_WORDS.total[this.language], true);
-    this.drawBand([name, ...cells], 'tint');
+    return [name, ...cells];
   }
 
   private setCell(track: Track, cell: Cell, bold: boolean): SetCell {
@@ -119,7 +160,7 @@ export class TableDrawer {
   private setText(track: Track, text: string, style: TextStyle, wraps: boolean): SetCell {
     if (!text) return { style, lines: [] };
     const { left, room, kind } = track;
-    const runs = wraps ? style.face.wrap(text, room / style.size) : [style.face.run(text)];
+    const runs = wraps ? style.face.wrap(text, room / style.size, OVERRUN) : [style.face.run(text)];
     const size = runs.reduce((least, run) => Math.min(least, room / run.width), style.size);
     return {
       style: size < style.size ? { ...style, size } : style,
@@ -130,8 +171,9 @@ export class TableDrawer {
     };
   }
 
-  private heightOf(cells: SetCell[]): number {
-    return cells.reduce((most, { lines }) => Math.max(most, lines.length), 1) * this.leading;
+  private heightOf(cells: SetCell[], padding: number): number {
+    const lineCount = cells.reduce((most, { lines }) => Math.max(most, lines.length), 1);
+    return lineCount * this.leading + 2 * padding;
   }
 
   private drawCells(cells: SetCell[], padding: number): void {
@@ -143,19 +185,21 @@ export class TableDrawer {
         baseline += this.leading;
       }
     }
-    this.pages.y += this.heightOf(cells) + 2 * padding;
   }
 
   private drawBand(cells: SetCell[], ground: Ink): void {
     const { page, y } = this.pages;
-    const height = this.heightOf(cells) + 2 * PADDING.band;
+    const height = this.heightOf(cells, PADDING.band);
     page.box({ x: MARGIN, y, width: page.measure, height }, ground, 4);
     this.drawCells(cells, PADDING.band);
+    this.pages.y += height;
   }
 
   private turnPage(): void {
     this.pages.turn();
+    this.pages.section(this.table.name[this.language], FILE_WORDS.overleaf[this.language]);
     this.drawBand(this.header, 'navy');
     this.above = undefined;
+    this.groupBottom = 0;
   }
 }

@@ -8,7 +8,7 @@ import { MONTSERRAT } from './montserrat.generated.ts';
 
 fontkit.registerFormat(TTFFont);
 
-const OVERRUN = 1.25;
+const AFTER_HYPHEN = /(?<=\p{L}-)(?=\p{L})/u;
 
 /** One line of text, ready for a content stream. Its width is at a size of 1. */
 export interface Run {
@@ -39,8 +39,11 @@ export class Typeface {
     return { hex, width };
   }
 
-  /** Breaks at spaces, and inside a word only if it is far wider than a whole line. */
-  wrap(text: string, maxWidth: number): Run[] {
+  /**
+   * Breaks at spaces and after hyphens, and inside a word only if it is wider than `overrun` whole
+   * lines. The caller sets a line that overruns smaller.
+   */
+  wrap(text: string, maxWidth: number, overrun = 1): Run[] {
     const whole = this.run(text);
     if (whole.width <= maxWidth) return [whole];
 
@@ -54,9 +57,10 @@ export class Typeface {
       line.width += width;
     };
     for (const word of text.normalize().split(/[ \t\r\n]+/)) {
-      const run = this.run(word);
-      const runs =
-        run.width <= maxWidth * OVERRUN ? [run] : [...word].map((letter) => this.run(letter));
+      const runs = word.split(AFTER_HYPHEN).flatMap((part) => {
+        const run = this.run(part);
+        return run.width <= maxWidth * overrun ? run : [...part].map((letter) => this.run(letter));
+      });
       runs.forEach((piece, index) => append(piece, index === 0 ? space : undefined));
     }
     return lines;

@@ -63,9 +63,8 @@ export async function openPdf({ scope, content, pace }: WriterSetup): Promise<Wr
         if (rows.length === 0) return;
         drawer = new TableDrawer(pages, table, language);
       }
-      drawer.add(rows);
+      drawer.add(rows, last);
       rowCount += rows.length;
-      if (last) drawer.end();
     },
 
     isFull: () => rowCount >= PART_ROWS * pace || pages.all.length >= PART_PAGES,

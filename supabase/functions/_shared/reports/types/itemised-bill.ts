@@ -1,6 +1,7 @@
 import { CATEGORY_NAMES, type LedgerCategory } from '../../domain/ledger.ts';
 import type { Cell } from '../../domain/report-table.ts';
 import {
+  ACCOUNT_LEVEL,
   accountNumberAt,
   AGREES_WITH,
   byCategory,
@@ -109,6 +110,11 @@ export const itemisedBill: Definition = async (context) => {
     ),
   };
 
+  const wordCharge = (row: ChargeRow): Cell[] =>
+    (row as Cell[]).toSpliced(4, 2, accountNumberAt(context, row[4]), nameOf(row[5]));
+  // On a page, a row with no number or label reads as one more charge of the line above it.
+  const noLine = context.format === 'pdf' ? ACCOUNT_LEVEL[language] : null;
+
   const detail: Table = {
     name: { en: 'All charges', uk: 'Усі нарахування' },
     columns: [
@@ -127,9 +133,9 @@ export const itemisedBill: Definition = async (context) => {
     ],
     grouped: 2,
     rowCount: bill.count,
-    read: worded(
-      joined(query<ChargeRow>('line_charges'), query<ChargeRow>('account_charges')),
-      (row) => (row as Cell[]).toSpliced(4, 2, accountNumberAt(context, row[4]), nameOf(row[5])),
+    read: joined(
+      worded(query<ChargeRow>('line_charges'), wordCharge),
+      worded(query<ChargeRow>('account_charges'), (row) => wordCharge(row).with(1, noLine)),
     ),
   };
 

@@ -2,7 +2,15 @@ import { isBlockId, nameIn } from '../../domain/catalogue.ts';
 import { FACT_NAMES, HELD_STATUS_NAMES } from '../../domain/change-wording.ts';
 import { SIM_TYPE_NAMES, type SimType } from '../../domain/line.ts';
 import type { Cell } from '../../domain/report-table.ts';
-import { AGREES_WITH, COLUMNS, figuresOf, longestBars, money, text } from '../columns.ts';
+import {
+  ACCOUNT_LEVEL,
+  AGREES_WITH,
+  COLUMNS,
+  figuresOf,
+  longestBars,
+  money,
+  text,
+} from '../columns.ts';
 import { type Column, type Definition, listed, type Table, worded } from '../definition.ts';
 import { formatCutOff } from '../heading.ts';
 import { countLines, type LineCount } from '../line-counts.ts';
@@ -97,7 +105,7 @@ export const register: Definition = async (context) => {
     figures: figuresOf([
       numbers,
       { ...spend, name: { en: 'Spend of numbers', uk: 'Витрати номерів' } },
-      { ...money({ en: 'Account-level', uk: 'На рівні рахунків' }), total: accountLevel.amount },
+      { ...money(ACCOUNT_LEVEL), total: accountLevel.amount },
       { ...COLUMNS.total, total: bill },
     ]),
     chart: {

@@ -37,7 +37,7 @@ export const unusedNumbers: Definition = async (context) => {
       { ...COLUMNS.account, only: 'files' },
       { ...COLUMNS.tariff, width: 14 },
       { ...COLUMNS.date, name: { en: 'Last use', uk: 'Остання активність' } },
-      ...costs,
+      ...costs.map((column) => ({ ...column, width: 10 })),
     ],
     rowCount: lineCount,
     read: worded(context.query<Row>('unused_lines'), (row) => row.with(4, tariffName(row[4]))),

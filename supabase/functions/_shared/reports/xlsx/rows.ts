@@ -32,9 +32,8 @@ export function cellWriter(kind: CellKind, style?: StyleName): CellWriter {
     case 'money':
       return numberWriter(style ?? kind, (kopecks) => Number(kopecks) / 100);
     case 'count':
-      return numberWriter(style ?? kind, Number);
     case 'quantity':
-      return numberWriter('plain', Number);
+      return numberWriter(style ?? kind, Number);
     case 'time':
       return numberWriter(kind, (seconds) => serialOf(Number(seconds)));
     case 'month':

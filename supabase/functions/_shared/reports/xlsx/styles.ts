@@ -8,6 +8,7 @@ interface Style {
   ink?: Ink;
   ground?: Ink;
   align?: 'left' | 'right';
+  top?: boolean;
   wrap?: boolean;
 }
 
@@ -20,9 +21,10 @@ const FIGURE: Style = { bold: true, size: 12, ink: 'navy', ground: 'tint', align
 const STYLES = {
   plain: {},
   // The text format keeps "=2+3" text even after someone edits the cell.
-  text: { format: TEXT },
-  money: { format: MONEY },
-  count: { format: COUNT },
+  text: { format: TEXT, align: 'left' },
+  money: { format: MONEY, align: 'right' },
+  count: { format: COUNT, align: 'right' },
+  quantity: { align: 'right' },
   month: { format: 'mm\\.yyyy', align: 'left' },
   time: { format: 'dd\\.mm\\.yyyy\\ hh:mm', align: 'left' },
   header: { ...HEADER, align: 'left' },
@@ -30,8 +32,10 @@ const STYLES = {
   title: { size: 18, bold: true, ink: 'white', ground: 'navy', align: 'left' },
   subtitle: { ink: 'onNavy', ground: 'navy', align: 'left' },
   section: { size: 12, bold: true, ink: 'accent', align: 'left' },
-  name: { ink: 'muted', align: 'left' },
-  value: { format: TEXT, bold: true, align: 'left', wrap: true },
+  name: { ink: 'muted', align: 'left', top: true },
+  rowCount: { format: COUNT, align: 'right', top: true },
+  value: { format: TEXT, bold: true, align: 'left', wrap: true, top: true },
+  warning: { bold: true, ink: 'warning', ground: 'warningGround', align: 'left', wrap: true },
   note: { ink: 'muted', align: 'left', wrap: true },
   figureName: { ink: 'navy', ground: 'tint', align: 'left' },
   moneyFigure: { ...FIGURE, format: MONEY },
@@ -58,7 +62,7 @@ export function stylesXml(): string {
     `<font>${bold ? '<b/>' : ''}<sz val="${size}"/>${element('color', rgb(ink))}<name val="Calibri"/><family val="2"/></font>`;
   const fill = (patternType: string, colour = ''): string =>
     `<fill>${element('patternFill', { patternType }, colour)}</fill>`;
-  const cellFormat = ({ format, ground, align, wrap }: Style, fontId: number): string =>
+  const cellFormat = ({ format, ground, align, top, wrap }: Style, fontId: number): string =>
     element(
       'xf',
       {
@@ -73,7 +77,12 @@ export function stylesXml(): string {
         applyAlignment: 1,
       },
       align &&
-        element('alignment', { horizontal: align, vertical: 'center', wrapText: wrap ? 1 : 0 }),
+        element('alignment', {
+          horizontal: align,
+          vertical: top ? 'top' : 'center',
+          wrapText: wrap ? 1 : 0,
+          indent: 1,
+        }),
     );
 
   const parts = [

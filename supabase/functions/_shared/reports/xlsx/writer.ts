@@ -47,7 +47,7 @@ export function openXlsx({ scope, content, pace, pieces, ...setup }: WriterSetup
 
   function add({ table, rows }: Batch): void {
     const index = content.tables.indexOf(table);
-    const start = index in draft.sheets ? '' : dataSheetStart(table, language);
+    const start = index in draft.sheets ? '' : dataSheetStart(table, rows, language);
     const sheet = (draft.sheets[index] ??= { rowCount: 0, digest: { ...NO_TEXT } });
     const kinds = table.columns.map((column) => column.kind);
     const xml = start + rowsXml(kinds, rows, sheet.rowCount + 2);
