@@ -1,4 +1,5 @@
 const { getDefaultConfig } = require('expo/metro-config');
+const escapeRegExp = require('lodash/escapeRegExp');
 
 const config = getDefaultConfig(__dirname);
 
@@ -8,6 +9,12 @@ config.cacheVersion = JSON.stringify(
     .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
     .sort(),
 );
+
+// A build fails if the app imports development tools or tests.
+config.resolver.blockList = [
+  config.resolver.blockList,
+  new RegExp(`^${escapeRegExp(__dirname)}[\\\\/](dev|bench|__tests__)[\\\\/]`),
+].flat();
 
 config.resolver.assetExts.push('woff2');
 

@@ -1,5 +1,6 @@
 import { spawnSync } from 'node:child_process';
 
+import { LOCAL_SECRETS } from './backend/project';
 import { EXPO_ENV } from './web/site';
 
 const STEPS = {
@@ -18,6 +19,7 @@ const STEPS = {
     '--output-dir',
     '.local/native',
   ],
+  leaks: ['tsx', 'dev/check-bundles.ts'],
 };
 
 const asked = process.argv.slice(2);
@@ -28,7 +30,8 @@ for (const [name, command] of Object.entries(STEPS)) {
   if (asked.length > 0 && !asked.includes(name)) continue;
   const { status } = spawnSync('npx', command, {
     stdio: 'inherit',
-    env: { ...process.env, ...EXPO_ENV },
+    // A deployer's .env holds a secret too, so the bundles are made with secrets in reach.
+    env: { ...process.env, ...EXPO_ENV, ...LOCAL_SECRETS },
   });
   if (status !== 0) process.exit(status ?? 1);
 }

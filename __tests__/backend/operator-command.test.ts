@@ -1,15 +1,14 @@
-import { execFile } from 'node:child_process';
 import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { sql } from '@/dev/backend/database';
-import { appSettings, LOCAL_SECRETS } from '@/dev/backend/project';
 import { createCompany, unusedNumbers } from '@/dev/fixtures/company';
 import { unusedEmail } from '@/dev/fixtures/people';
 
 import { apiAs } from '../support/api';
-import { csv, WINDOWS_1251, workbook } from '../support/tables';
+import { run } from '../support/operator-command';
+import { WINDOWS_1251, workbook } from '../support/tables';
 
 const EXAMPLES = 'docs/examples/company';
 const scratch = mkdtempSync(join(tmpdir(), 'liniya-'));
@@ -19,23 +18,6 @@ function folderOf(files) {
   const folder = mkdtempSync(join(scratch, 'files-'));
   for (const [name, contents] of Object.entries(files)) writeFileSync(join(folder, name), contents);
   return folder;
-}
-
-function run(args, settings = {}) {
-  const env = { ...process.env, ...appSettings(), ...LOCAL_SECRETS, ...settings };
-  return new Promise((resolve) =>
-    execFile(
-      process.execPath,
-      ['--import', 'tsx', 'scripts/operator/main.ts', ...args],
-      { env },
-      (error, stdout, stderr) =>
-        resolve({
-          code: error?.code ?? 0,
-          stdout,
-          errors: stderr.split('\n').filter((line) => line && !/^Checking |% of /.test(line)),
-        }),
-    ),
-  );
 }
 
 async function succeed(...args) {

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { operator } from '@/dev/backend/operator';
+import { localClient } from '@/dev/backend/sessions';
 import { catchSignInMail } from '@/dev/backend/sign-in-mail';
 import { createCompany } from '@/dev/fixtures/company';
 import { unusedEmail } from '@/dev/fixtures/people';
@@ -25,4 +26,14 @@ test('a coordinator signs in with the mailed code, and is put out when revoked',
 
   await operator('revokeCoordinator', { email });
   expect(await screen.findByText('Your session has ended. Sign in again.')).toBeOnTheScreen();
+});
+
+test('the mailed link opens the app and signs in on a tap', async () => {
+  const { email, name } = await createCompany();
+  const { tokenHash } = await catchSignInMail(email, () =>
+    localClient().auth.signInWithOtp({ email }),
+  );
+  await launch(`/sign-in/confirm?token_hash=${tokenHash}`);
+  await press('Sign in');
+  expect(await screen.findByText(name)).toBeOnTheScreen();
 });

@@ -1,20 +1,12 @@
-import {
-  createClient,
-  type Session,
-  type SupabaseClient,
-  type WebSocketLikeConstructor,
-} from '@supabase/supabase-js';
-import WebSocket from 'ws';
+import type { Session, SupabaseClient } from '@supabase/supabase-js';
+
+import { createNodeClient } from '@/scripts/operator/sdk';
 
 import { localProject } from './project';
 import { catchSignInMail } from './sign-in-mail';
 
 export function localClient(key = localProject().publishableKey): SupabaseClient {
-  return createClient(localProject().url, key, {
-    auth: { persistSession: false, autoRefreshToken: false },
-    // Never opened, but on Node 20 the client will not start without one.
-    realtime: { transport: WebSocket as unknown as WebSocketLikeConstructor },
-  }) as SupabaseClient;
+  return createNodeClient(localProject().url, key);
 }
 
 /** Signs in the way the app does: asks for a code, and reads it from the mail. */

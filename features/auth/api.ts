@@ -1,5 +1,4 @@
 import type { AuthError, VerifyOtpParams } from '@supabase/supabase-js';
-import { createURL } from 'expo-linking';
 
 import { refusalFromStatus } from '@/lib/backend/calls';
 import { supabase } from '@/lib/backend/client';
@@ -15,7 +14,7 @@ function refusalFromAuth({ code, message, status = 0 }: AuthError): Refusal {
 export async function sendCode(email: string): Promise<void> {
   const { error } = await supabase().auth.signInWithOtp({
     email,
-    options: { shouldCreateUser: false, emailRedirectTo: createURL('sign-in/confirm') },
+    options: { shouldCreateUser: false },
   });
   if (error) throw refusalFromAuth(error);
 }

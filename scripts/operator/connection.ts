@@ -1,31 +1,19 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { z } from 'zod';
-
 import { MAX_FEED_ROWS } from '@domain/operator/fields';
 import { isRefusal } from '@domain/refusal';
 
 import { createOperatorClient, type OperatorClient } from './client';
-import { InputError } from './errors';
+import { projectUrl, setting } from './settings';
 
 const RETRY_PAUSES_MS = [500, 2000];
-
-function setting(name: string): string {
-  const value = process.env[name]?.trim();
-  if (!value) throw new InputError(`Set ${name} in the environment or in .env.`);
-  return value;
-}
 
 const mayPass = (error: unknown): boolean =>
   (isRefusal(error, 'server_error') && error.status >= 500) || isRefusal(error, 'unreachable');
 
 /** The API of the project in the settings. Every call is safe to repeat, so a failed one is. */
 export function connect(): OperatorClient {
-  const url = setting('EXPO_PUBLIC_SUPABASE_URL');
-  if (!z.url({ protocol: /^https?$/ }).safeParse(url).success) {
-    throw new InputError('EXPO_PUBLIC_SUPABASE_URL must be an address that starts with https://.');
-  }
-  const call = createOperatorClient(url, setting('OPERATOR_API_SECRET'));
+  const call = createOperatorClient(projectUrl(), setting('OPERATOR_API_SECRET'));
   return async (name, input) => {
     for (const pause of RETRY_PAUSES_MS) {
       try {

@@ -3,6 +3,7 @@ import { resolve } from 'node:path';
 
 import { program } from 'commander';
 
+import { addDoctorCommand } from './commands/doctor';
 import { addEsimCommands } from './commands/esim';
 import { addLoadCommand } from './commands/load';
 import { addOperationCommands } from './commands/operations';
@@ -15,6 +16,7 @@ const HELP = `
 Settings, from the environment or .env:
   EXPO_PUBLIC_SUPABASE_URL  the project's address
   OPERATOR_API_SECRET       the secret of its operator function
+The doctor also reads EXPO_PUBLIC_SUPABASE_ANON_KEY and APP_URL.
 
 A first company:
   npm run operator -- load docs/examples/company
@@ -36,6 +38,7 @@ addLoadCommand(program);
 addPeopleCommands(program);
 addOperationCommands(program);
 addEsimCommands(program);
+addDoctorCommand(program);
 
 program
   .command('openapi')

@@ -13,7 +13,7 @@ begin
   create extension if not exists pg_net with schema extensions;
   perform cron.schedule('liniya-tick', '* * * * *', $job$
     select net.http_post(
-      url := project.decrypted_secret || '/functions/v1/tick',
+      url := rtrim(project.decrypted_secret, '/') || '/functions/v1/tick',
       headers := jsonb_build_object(
         'Content-Type', 'application/json', 'Authorization', 'Bearer ' || tick.decrypted_secret
       ),
@@ -21,5 +21,10 @@ begin
     )
     from vault.decrypted_secrets project, vault.decrypted_secrets tick
     where project.name = 'project_url' and tick.name = 'tick_secret'
+  $job$);
+
+  -- pg_cron logs every run and never clears the log.
+  perform cron.schedule('liniya-cron-log', '17 1 * * *', $job$
+    delete from cron.job_run_details where end_time < now() - interval '7 days'
   $job$);
 end $$;

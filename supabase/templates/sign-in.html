@@ -44,7 +44,7 @@
           {{ .Token }}
         </p>
         <a
-          href="{{ .RedirectTo }}?token_hash={{ .TokenHash }}"
+          href="{{ .SiteURL }}/sign-in/confirm?token_hash={{ .TokenHash }}"
           style="
             display: inline-block;
             padding: 14px 24px;

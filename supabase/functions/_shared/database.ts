@@ -1,19 +1,19 @@
 import { createClient, type SupabaseClient } from '@supabase/supabase-js';
 
 import { refusalFromDatabase } from './domain/refusal.ts';
-import { requiredSetting } from './settings.ts';
+import { publishableKey, requiredSetting, secretKey } from './settings.ts';
 
-function connect(keySetting: string): SupabaseClient {
-  return createClient(requiredSetting('SUPABASE_URL'), requiredSetting(keySetting), {
+function connect(key: string): SupabaseClient {
+  return createClient(requiredSetting('SUPABASE_URL'), key, {
     auth: { persistSession: false, autoRefreshToken: false },
   });
 }
 
 /** Has no rights of its own: a call through it carries the caller's token. */
-export const publicClient = connect('SUPABASE_ANON_KEY');
+export const publicClient = connect(publishableKey());
 
 /** Passes row-level security, so use it only once the caller is authorised. */
-export const serviceClient = connect('SUPABASE_SERVICE_ROLE_KEY');
+export const serviceClient = connect(secretKey());
 
 /** Calls an SQL function that only the service role may call. */
 export async function callDatabase<Result = unknown>(

@@ -3,7 +3,7 @@ import { createHash, createHmac } from 'node:crypto';
 import { callDatabase, serviceClient } from './database.ts';
 import { DOCUMENTS_BUCKET, type DocumentSummary } from './domain/document.ts';
 import { Refusal } from './domain/refusal.ts';
-import { requiredSetting } from './settings.ts';
+import { secretKey } from './settings.ts';
 
 export const documentFiles = serviceClient.storage.from(DOCUMENTS_BUCKET);
 
@@ -27,7 +27,7 @@ export async function intactDocument(signerId: string, id: string): Promise<Docu
 
 /** Keyed, since a plain hash of six digits is undone by trying them all. */
 export function hashSignCode(signerId: string, document: DocumentSummary, code: string): string {
-  return createHmac('sha256', requiredSetting('SUPABASE_SERVICE_ROLE_KEY'))
+  return createHmac('sha256', secretKey())
     .update([signerId, document.id, document.sha256, code].join())
     .digest('hex');
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { readHealth } from './health.ts';
 import { register, revoke } from './people.ts';
 import { callDatabase } from '../_shared/database.ts';
 import type {
@@ -49,4 +50,5 @@ export const HANDLERS: Handlers = {
   listEsims: (query) => callDatabase('list_esim_activations', { p_query: query }),
   reportEsimInstalled: ({ id, iccid }) =>
     callDatabase('report_esim_installed', { p_id: id, p_iccid: iccid }),
+  readHealth,
 };

@@ -30,6 +30,7 @@ serve(async (request) => {
       failed.push(name);
     });
   }
+  await callDatabase('record_tick', { p_failed_jobs: failed });
   if (failed.length > 0) throw new Error(`Jobs failed: ${failed.join(', ')}`);
   return { ran: Object.keys(JOBS) };
 });

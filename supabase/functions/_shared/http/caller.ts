@@ -1,12 +1,11 @@
 import { createHash, timingSafeEqual } from 'node:crypto';
 
 import { publicClient } from '../database.ts';
+import { MIN_SECRET_LENGTH } from '../domain/operator/health.ts';
 import { type Profile, profileSchema, type Role } from '../domain/profile.ts';
 import { Refusal, refusalFromDatabase } from '../domain/refusal.ts';
 
-const MIN_SECRET_LENGTH = 32;
-
-/** The gateway lets the publishable key through, so every function asks the database who calls. */
+/** The gateway lets anyone through, so every function asks the database who calls. */
 export async function requireCaller<Allowed extends Role>(
   request: Request,
   ...roles: Allowed[]

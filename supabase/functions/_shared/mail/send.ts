@@ -22,12 +22,22 @@ export interface Recipient {
 
 export type SendMail = (recipient: Recipient, letter: Letter) => Promise<void>;
 
+function openTransport() {
+  const server = new URL(requiredSetting('SMTP_URL'));
+  for (const [name, value] of Object.entries(OPTIONS)) server.searchParams.set(name, String(value));
+  return nodemailer.createTransport(server.href);
+}
+
+/** Connects and logs in, and sends nothing. */
+export async function verifyMailServer(): Promise<void> {
+  const transport = openTransport();
+  await transport.verify().finally(() => transport.close());
+}
+
 /** Sends any number of mails over a few connections, which close when `work` ends. */
 export async function withMailServer(work: (send: SendMail) => Promise<void>): Promise<void> {
   const from = requiredSetting('MAIL_FROM');
-  const server = new URL(requiredSetting('SMTP_URL'));
-  for (const [name, value] of Object.entries(OPTIONS)) server.searchParams.set(name, String(value));
-  const transport = nodemailer.createTransport(server.href);
+  const transport = openTransport();
   try {
     await work(async ({ email, language }, letter) => {
       await transport.sendMail({ from, to: email, ...renderLetter(letter, language) });

@@ -3,7 +3,8 @@ import { isRefusal } from '../domain/refusal.ts';
 import { requiredSetting } from '../settings.ts';
 import { sweep } from './folder.ts';
 
-export const BUILDER_SECRET = 'SUPABASE_SERVICE_ROLE_KEY';
+// Not the project's secret key: that is no JWT, and belongs only in the apikey header.
+export const BUILDER_SECRET = 'TICK_SECRET';
 
 /** Has a report's next step taken in a request of its own, with its own allowance of CPU time. */
 export async function startStep(reportId: string): Promise<void> {

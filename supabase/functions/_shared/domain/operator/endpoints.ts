@@ -16,6 +16,7 @@ import {
   transactionRowSchema,
 } from './feeds.ts';
 import { feedOf, feedOutcomeSchema, MAX_FEED_ROWS, nameField, refField } from './fields.ts';
+import { healthSchema } from './health.ts';
 import { goldenNumberRowSchema, offerRowSchema } from './sales.ts';
 
 export interface Endpoint {
@@ -169,6 +170,13 @@ export const ENDPOINTS = {
     summary: 'Report that an eSIM is installed',
     input: installedEsimSchema,
     output: feedOutcomeSchema,
+  },
+  readHealth: {
+    method: 'GET',
+    path: '/health',
+    summary: 'Report on migrations, buckets, secrets, SMTP and the tick',
+    input: z.strictObject({}),
+    output: healthSchema,
   },
 } satisfies Record<string, Endpoint>;
 
