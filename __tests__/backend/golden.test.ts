@@ -108,6 +108,22 @@ test('a line has one hold, which lasts 15 minutes and can be let go', async () =
   expect((await rival.state()).hold).toBeNull();
 });
 
+test('a company holds five numbers at most, not counting confirmed and expired ones', async () => {
+  const numbers = await createGoldenNumbers(Array(8).fill({}));
+  const { company, reserve, confirm } = await buyer(7);
+  const on = (index) => ({ lineId: company.lines[index].id });
+  const hold = (index) => reserve(numbers[index], on(index));
+  await Promise.all([0, 1, 2, 3, 4].map(hold));
+  await expect(hold(5)).rejects.toMatchObject({ code: 'too_many_holds', details: { limit: 5 } });
+  await reserve(numbers[7], on(4));
+
+  await confirm(numbers[0]);
+  await hold(5);
+  await refused(hold(6), 'too_many_holds');
+  await ageHold(numbers[1], 16);
+  await hold(6);
+});
+
 test('a completed change keeps the line, and past bills keep the old number', async () => {
   const [msisdn] = await createGoldenNumbers();
   const { company, line, api, reserve, release, confirm, sees } = await buyer(2);

@@ -37,6 +37,9 @@ test('acceptance 8: a 31-digit EID gets an inline error', async ({ page, context
   await expect(page.getByRole('dialog')).toBeHidden();
   await expectFinished(page, 'esim-form');
 
+  await button(page, 'Back').click();
+  await page.getByRole('link', { name: 'Move eSIM' }).click();
+  await expect(eidField(page)).toHaveValue(EID.slice(0, 31));
   await eidField(page).fill(`${EID.slice(0, 31)}4`);
   await button(page, 'Continue').click();
   const sheet = page.getByRole('dialog');

@@ -2,6 +2,7 @@ import { createCompany, settlePending } from '@/dev/fixtures/company';
 import { createOffer } from '@/dev/fixtures/sales';
 
 import { button, expect, expectFinished, openAs, shown, test } from '../support/browser';
+import { chooseTariff, detailOf, row, sheet } from '../support/changes';
 
 test('an offer is activated on eligible lines, refused, retried and shown on its line', async ({
   page,
@@ -62,4 +63,12 @@ test('an offer is activated on eligible lines, refused, retried and shown on its
   await page.getByRole('link', { name: 'Courier 2' }).click();
   await expect(page.getByRole('heading', { name: 'Active offers' })).toBeVisible();
   await expect(page.getByRole('status').filter({ hasText: 'Pro for less' })).toBeVisible();
+  await expect(detailOf(page)).toContainText('Fees 240.00 UAH a month');
+
+  await row(page, 'Tariff').click();
+  await chooseTariff(page, 'Business Max');
+  await expect(sheet(page)).toContainText('240.00 UAH a month with an offer');
+  await expect(sheet(page)).toContainText('This ends the offer “Pro for less”');
+  await expect(sheet(page)).toContainText('Monthly difference+260.00 UAH');
+  await expectFinished(page, 'offer-ending');
 });

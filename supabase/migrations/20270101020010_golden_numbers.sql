@@ -120,10 +120,19 @@ declare
   v_line uuid := p_request ->> 'lineId';
   v_msisdn text := p_request ->> 'msisdn';
   v_until timestamptz;
+  -- Holding is free, so with no limit one company could take the whole catalogue off sale.
+  max_holds constant int := 5;
 begin
   if v_result is not null then return v_result; end if;
   perform private.next_revision(v_company);
   perform private.require_line_for_change(v_company, v_line, 'golden');
+  if max_holds <= (
+    select count(*) from private.golden_for_sale g join public.lines l on l.id = g.line_id
+    where l.company_id = v_company and l.id <> v_line
+      and g.reserved_until > now() and isfinite(g.reserved_until)
+  ) then
+    perform private.refuse(409, 'too_many_holds', jsonb_build_object('limit', max_holds));
+  end if;
 
   update public.golden_numbers set line_id = null, reserved_until = null
   where line_id = v_line and msisdn <> v_msisdn;
