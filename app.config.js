@@ -5,7 +5,8 @@ const { description, version } = require('./package.json');
 const NAVY = '#000E3D';
 const APP_ID = process.env.APP_ID || 'ua.liniya.app';
 const BUILD_NUMBER = process.env.APP_BUILD_NUMBER || '1';
-const { APP_URL = '', EXPO_PUBLIC_SUPABASE_ANON_KEY: KEY = '' } = process.env;
+const APP_URL = process.env.APP_URL ?? '';
+const KEY = process.env.EXPO_PUBLIC_SUPABASE_ANON_KEY ?? '';
 
 // Links in mail lead to the site, and open the app where it is installed.
 const host = APP_URL.startsWith('https://') ? new URL(APP_URL).hostname : undefined;

@@ -51,6 +51,7 @@ function operatorBodies({ company, offer, freeNumber }) {
     settleOperations: [rows({ id: randomUUID(), state: 'failed', error: 'No capacity' })],
     listEsims: [{ ...query, state: 'ready' }],
     reportEsimInstalled: [{ id: randomUUID(), iccid: NEW_ICCID }],
+    readHealth: [{}],
   };
 }
 

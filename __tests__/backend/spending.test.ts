@@ -1,5 +1,6 @@
-import sumBy from 'lodash/sumBy';
 import { randomUUID } from 'node:crypto';
+
+import sumBy from 'lodash/sumBy';
 
 import { sql } from '@/dev/backend/database';
 import { createCompany } from '@/dev/fixtures/company';

@@ -71,20 +71,20 @@ test('last month’s spend is named as such offline, and is zero after a refresh
   await expect(note).toBeHidden();
 });
 
+const ownSiteDir = () => test.info().outputPath('site');
+
 /** A copy of the site on a port of its own, so that a new release disturbs no other test. */
 const onOwnSite = test.extend({
-  siteDir: async ({}, provide, info) => {
-    cpSync(SITE_DIR, info.outputPath('site'), { recursive: true });
-    await provide(info.outputPath('site'));
-  },
-  baseURL: async ({ siteDir }, provide) => {
-    const server = await serveSite(0, siteDir);
-    await provide(`http://127.0.0.1:${server.address().port}`);
+  baseURL: async ({ baseURL }, provide) => {
+    cpSync(SITE_DIR, ownSiteDir(), { recursive: true });
+    const server = await serveSite(0, ownSiteDir());
+    await provide(baseURL.replace(/\d+$/, server.address().port));
     server.close();
   },
 });
 
-function publishRelease(siteDir) {
+function publishRelease() {
+  const siteDir = ownSiteDir();
   const edit = (file, from, to) =>
     writeFileSync(
       `${siteDir}/${file}`,
@@ -96,7 +96,7 @@ function publishRelease(siteDir) {
 
 onOwnSite(
   'the site installs, and takes up a new release once nothing typed is at stake @desktop',
-  async ({ page, context, siteDir }) => {
+  async ({ page, context }) => {
     const { email, lines } = await createCompany();
     const label = page.getByRole('textbox', { name: 'Label' });
     await page.clock.install();
@@ -108,7 +108,7 @@ onOwnSite(
 
     await button(page, 'Edit label').click();
     await label.fill('Half a na');
-    publishRelease(siteDir);
+    publishRelease();
     await page.evaluate(() => window.dispatchEvent(new Event('online')));
     await expect
       .poll(() => page.evaluate(async () => (await navigator.serviceWorker.ready).waiting?.state))

@@ -17,7 +17,8 @@ import { managedCompany } from '../support/managed-company';
 const link = (page, name) => page.getByRole('link', { name }).filter({ visible: true }).first();
 const radio = (page, name) => page.getByRole('radio', { name });
 const dateField = (page, name) => page.getByRole('textbox', { name, exact: true });
-const cards = (page) => page.getByRole('list', { name: 'Reports', exact: true }).getByRole('listitem');
+const cards = (page) =>
+  page.getByRole('list', { name: 'Reports', exact: true }).getByRole('listitem');
 const preview = (page) => page.getByRole('region', { name: 'Preview' });
 const dialog = (page) => page.getByRole('dialog');
 const latest = async (api) => (await api.rpc('list_reports')).rows[0];
@@ -114,7 +115,8 @@ test('a report is cancelled, retried, run again and deleted, in a list that filt
   const { company, managerEmail } = await billedCompany();
   const fail = (id) => sql(`select private.fail_report($1, 'report_not_stored')`, [id]);
   await fail(await queueReport(company, forMarch('balances')));
-  for (let count = 0; count < 19; count++) await fail(await queueReport(company, forMarch('payments')));
+  for (let count = 0; count < 19; count++)
+    await fail(await queueReport(company, forMarch('payments')));
   const id = await queueReport(company, forMarch('register', 'xlsx'));
 
   await openAs(page, company.email, '/reports');
@@ -146,7 +148,10 @@ test('a report is cancelled, retried, run again and deleted, in a list that filt
   await button(page, 'Done').click();
   await expect(cards(page)).toHaveText([/Ready/, /Ready/]);
 
-  await page.getByRole('button', { name: /^Company register/ }).last().click();
+  await page
+    .getByRole('button', { name: /^Company register/ })
+    .last()
+    .click();
   await button(detail, 'Delete').click();
   await button(dialog(page), 'Delete').click();
   await expect(detail).toBeHidden();
@@ -215,11 +220,15 @@ test('a set-up is saved, run in one tap, mailed each month, renamed and deleted 
   // As if it had been saved long ago, and last month's run were now due.
   const today = kyivDay(Date.now());
   const longAgo = { period: { from: '2020-01-01', to: '2020-03-31' } };
-  const age = 'update saved_reports set request = request || $2, next_month = $3 where company_id = $1';
+  const age =
+    'update saved_reports set request = request || $2, next_month = $3 where company_id = $1';
   await sql(age, [company.id, longAgo, presetPeriod('lastMonth', today).from]);
   const [path] = await waitFor('the mail', async () => {
     await tick();
-    return (await mailTo(company.email)).map(({ text }) => text).join().match(/\/reports\/[\w-]+/);
+    return (await mailTo(company.email))
+      .map(({ text }) => text)
+      .join()
+      .match(/\/reports\/[\w-]+/);
   });
   await page.goto(path);
   await expect(page.getByRole('main')).toContainText(/Ready.*Monthly run ofDepartments/);
@@ -294,7 +303,9 @@ for (const { locale, size, words } of [
     test(`Export holds the numbers in view, and importing it changes nothing ${size}`, async ({
       page,
     }) => {
-      const { company, api } = await managedCompany({ lines: [{}, {}, {}, { status: 'suspended' }] });
+      const { company, api } = await managedCompany({
+        lines: [{}, {}, {}, { status: 'suspended' }],
+      });
       const rows = [
         { label: '=2+3', costCentre: '007', monthlyLimit: 123_400 },
         { label: 'Ґанок, "підʼїзд"  №2 <&>', costCentre: '1,5', monthlyLimit: 25_055 },

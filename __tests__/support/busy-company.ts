@@ -79,6 +79,7 @@ export async function busyCompany() {
     ...{ secret, company, api, manager, today, offer, batchId, heldNumber, freeNumber },
     ...{ managerEmail, requestId, documentId, report, reportId, savedReportId: saved.id },
     coordinatorId: (await api.rpc('my_profile')).id,
+    wrongDocumentId: await issueDocument(manager, company.id, { title: secret }),
     signCode: await mailSignCode(api, company.email, documentId),
     unissuedFile: await uploadAs(manager, company.id, pdf()),
   };

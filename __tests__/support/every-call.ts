@@ -89,6 +89,7 @@ export function everyCall(busy) {
       queued_batches: {},
       queued_operations: ofBatch,
       staff_reports: {},
+      withdraw_document: { p_document_id: busy.wrongDocumentId },
     }),
     ...calls(busy.api, 'write', {
       previewChange: change,

@@ -1,9 +1,9 @@
 import { type Change, changePreviewSchema } from '@domain/change';
 import type { Line } from '@domain/line';
 
-import type { Api } from '../backend/api';
 import { DEMO_COLLEAGUE, DEMO_COMPANIES } from './cast';
 import type { DemoPart } from './part';
+import type { Api } from '../backend/api';
 
 async function ask(api: Api, lines: Line[], change: Change): Promise<void> {
   const lineIds = lines.map((line) => line.id);

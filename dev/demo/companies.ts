@@ -1,9 +1,9 @@
 import type { AccountRow, LineRow } from '@domain/operator/feeds';
 
+import { DEMO_COLLEAGUE, DEMO_COMPANIES, DEMO_STAFF, type DemoCompany } from './cast';
 import { operator } from '../backend/operator';
 import { sampleLines } from '../sample/lines';
 import { feedCatalogue, feedLines, sampleAccount } from '../sample/load';
-import { DEMO_COLLEAGUE, DEMO_COMPANIES, DEMO_STAFF, type DemoCompany } from './cast';
 
 interface Contract {
   firstNumber: number;

@@ -1,10 +1,10 @@
 import sumBy from 'lodash/sumBy';
 
+import type { DemoCompany } from './cast';
+import { CONTRACTS, demoLines } from './companies';
 import { operator } from '../backend/operator';
 import { sampleMonth } from '../sample/ledger';
 import { feedLedger, recentMonths, sampleAccount } from '../sample/load';
-import type { DemoCompany } from './cast';
-import { CONTRACTS, demoLines } from './companies';
 
 const MONTHS = 14;
 

@@ -1,13 +1,13 @@
 import memoize from 'lodash/memoize';
 
-import { apiAs } from '../backend/api';
-import { sql } from '../backend/database';
-import { settlePending } from '../fixtures/company';
 import { DEMO_COMPANIES } from './cast';
 import { loadCompanies } from './companies';
 import { loadLedger } from './ledger';
 import type { DemoTools } from './part';
 import { DEMO_PARTS } from './parts';
+import { apiAs } from '../backend/api';
+import { sql } from '../backend/database';
+import { settlePending } from '../fixtures/company';
 
 const sessionOf = memoize(apiAs);
 

@@ -1,5 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { DEMO_COLLEAGUE, DEMO_COMPANIES, DEMO_STAFF } from './cast';
+import { loadDemo } from './load';
+import { playOperator, REFUSED_ENDING } from './simulator';
 import { startMailCatcher } from '../backend/mail-catcher';
 import { mailTo } from '../backend/mailbox';
 import { supabaseCommand } from '../backend/project';
@@ -8,9 +11,6 @@ import { startBackend } from '../backend/start';
 import { tick } from '../backend/tick';
 import { PORTS } from '../ports';
 import { buildSite, serveSite } from '../web/site';
-import { DEMO_COLLEAGUE, DEMO_COMPANIES, DEMO_STAFF } from './cast';
-import { loadDemo } from './load';
-import { playOperator, REFUSED_ENDING } from './simulator';
 
 const { large, small, empty } = DEMO_COMPANIES;
 const LOGINS: Record<string, string> = {

@@ -15,7 +15,9 @@ interface Extras extends Pick<ReportSubmission, 'accountIds' | 'lineIds' | 'opti
 }
 type Order = [type: ReportType, preset: PeriodPreset, format: ReportFormat, extras?: Extras];
 
-function submissionOf(...[type, preset, format, { keep, ...extras } = {}]: Order): ReportSubmission {
+function submissionOf(
+  ...[type, preset, format, { keep, ...extras } = {}]: Order
+): ReportSubmission {
   const period = presetPeriod(preset, kyivDay(Date.now()));
   return { type, period, format, language: 'en', ...extras, keep: keep && { ...keep, preset } };
 }

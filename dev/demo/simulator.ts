@@ -1,9 +1,9 @@
 import type { PendingOperation } from '@domain/operator/endpoints';
 import type { Settlement } from '@domain/settlement';
 
-import { operator } from '../backend/operator';
 import { DEMO_COMPANIES } from './cast';
 import { DEMO_PARTS } from './parts';
+import { operator } from '../backend/operator';
 
 const THINKING_MS = 3000;
 

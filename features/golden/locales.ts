@@ -48,7 +48,8 @@ export const useStrings = defineStrings('golden', {
     errors: {
       golden_not_reserved: 'Number no longer reserved',
       golden_taken: 'This number is no longer available. Choose another.',
-      too_many_holds: 'A company can hold {{limit}} numbers at a time. Confirm one or let it go first.',
+      too_many_holds:
+        'A company can hold {{limit}} numbers at a time. Confirm one or let it go first.',
       golden_on_other_line:
         'Another line already has the golden number. Fail that change, or correct the other line first.',
       invalid_digit_pattern: 'Use only digits, ? and *, and no more than 20',
@@ -102,7 +103,8 @@ export const useStrings = defineStrings('golden', {
     errors: {
       golden_not_reserved: 'Номер більше не заброньовано',
       golden_taken: 'Цей номер уже недоступний. Виберіть інший.',
-      too_many_holds: 'Компанія може бронювати до {{limit}} номерів одночасно. Спершу підтвердьте або скасуйте одне бронювання.',
+      too_many_holds:
+        'Компанія може бронювати до {{limit}} номерів одночасно. Спершу підтвердьте або скасуйте одне бронювання.',
       golden_on_other_line:
         'Золотий номер уже має інша лінія. Відхиліть цю зміну або спершу виправте дані тієї лінії.',
       invalid_digit_pattern: 'Лише цифри, ? і *, щонайбільше 20 знаків',

@@ -1,6 +1,8 @@
 import { observable, ObservableHint } from '@legendapp/state';
 import { useValue } from '@legendapp/state/react';
+import { useMemo } from 'react';
 
+import type { LineBook } from '@/features/lines';
 import { owner$ } from '@/lib/data';
 import type { Line } from '@domain/line';
 
@@ -27,6 +29,12 @@ export function setSelected(lines: Line[], selected: boolean): void {
 }
 
 export const useSelection = (): Selection => useValue(selection$).ids;
+
+/** Leaves out lines that were closed after they were selected. */
+export function useSelectedIds(book: LineBook | undefined): string[] {
+  const selection = useSelection();
+  return useMemo(() => [...selection].filter((id) => book?.byId.has(id)), [selection, book]);
+}
 
 export function countSelected(lines: Line[], selection: Selection): number {
   return selection.size === 0 ? 0 : lines.filter((line) => selection.has(line.id)).length;

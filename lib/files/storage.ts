@@ -43,6 +43,9 @@ export function upload(
 ): Promise<void> {
   return send(async () => {
     const { error } = await supabase().storage.from(bucket).upload(path, bytes, { contentType });
-    if (error && statusOf(error) !== 409) throw await refusalFromStorage(error);
+    if (!error || statusOf(error) === 409) return;
+    const refusal = await refusalFromStorage(error);
+    // With a live session and the app's own keys, the hourly limit is the one policy left to refuse.
+    throw statusOf(error) === 403 ? new Refusal(429, 'too_many_uploads') : refusal;
   });
 }

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import CardSim from 'lucide-react-native/icons/card-sim';
 import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { RadioCard } from '@/components/form';
@@ -15,6 +15,7 @@ import { type Line, simTypeSchema } from '@domain/line';
 import { formatPhone } from '@domain/phone';
 
 import { createEsim } from '../api';
+import { eidDrafts } from '../eid-drafts';
 import { useStrings } from '../locales';
 import { CheckDigitsWarning, EidField } from './EidField';
 
@@ -63,12 +64,23 @@ export function OrderStep({
   const common = useCommonStrings();
   const online = useOnline();
   const [eid, setEid] = useState<string>();
+  // Each order makes a new activation, which leaves its draft behind.
+  const draftKey = previous?.id ?? line.id;
+  // A code that went unused is most likely wanted again for the same device.
+  const unusedEid = previous && previous.state !== 'installed' ? previous.eid : '';
   const form = useForm({
     resolver: zodResolver(formSchema),
     mode: 'onTouched',
-    // A code that went unused is most likely wanted again for the same device.
-    defaultValues: { eid: previous && previous.state !== 'installed' ? previous.eid : '' },
+    defaultValues: { eid: eidDrafts.get(draftKey) ?? unusedEid },
   });
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ values }) => eidDrafts.set(draftKey, values.eid),
+      }),
+    [form, draftKey],
+  );
   const submit = form.handleSubmit((values) => setEid(values.eid));
 
   const footer = (

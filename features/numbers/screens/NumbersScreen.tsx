@@ -17,7 +17,7 @@ import { PastedNotice } from '../components/PastedNotice';
 import { SyncNotice } from '../components/SyncNotice';
 import { useStrings } from '../locales';
 import { lineKey, type Results } from '../results';
-import { clearSelection, countSelected, selectOnly, useSelection } from '../selection';
+import { clearSelection, countSelected, selectOnly, useSelectedIds, useSelection } from '../selection';
 import { LineTable, type TablePlace } from '../table/LineTable';
 import { useRoom } from '../table/use-room';
 import { type Contract, useMatches, useNames } from '../use-matches';
@@ -51,11 +51,7 @@ export function NumbersScreen({ address, table }: NumbersScreenProps): ReactNode
   const matchIds = useMemo(() => matches.map(lineKey), [matches]);
 
   const selection = useSelection();
-  // A selected line may since have been closed.
-  const selectedIds = useMemo(
-    () => [...selection].filter((id) => book?.byId.has(id)),
-    [selection, book],
-  );
+  const selectedIds = useSelectedIds(book);
   const hiddenCount = selectedIds.length - countSelected(matches, selection);
   const [askedToSelect, setAskedToSelect] = useState(false);
   const selectMode = askedToSelect || selectedIds.length > 0;
