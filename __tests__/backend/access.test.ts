@@ -51,7 +51,8 @@ beforeAll(async () => {
      from pg_proc where pronamespace = 'public'::regnamespace and proname !~ '^_local'`,
   );
   files = await sql(
-    `select b.id as bucket, min(o.name) as path from storage.buckets b
+    `select b.id as bucket, (array_agg(o.name order by o.created_at))[1] as path
+     from storage.buckets b
      left join storage.objects o on o.bucket_id = b.id and (o.name like $1 || '/%' or o.name = $2)
      group by 1`,
     [company.id, (await busy.api.rpc('get_report', { p_report_id: busy.reportId })).files[0].path],

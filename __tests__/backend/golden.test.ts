@@ -205,3 +205,26 @@ test('no change is made on a suspended line, or to a number that the line forwar
   await refused(confirm(msisdn), 'line_suspended');
   await refused(reserve(msisdn), 'line_suspended');
 });
+
+const forwardCalls = (api, line, target) =>
+  api.change([line], { type: 'forwarding', forwarding: { busy: { target } } });
+
+test('a golden number is refused while forwarding to it is pending', async () => {
+  const [msisdn] = await createGoldenNumbers();
+  const { api, line, reserve, confirm } = await buyer();
+  await reserve(msisdn);
+  await forwardCalls(api, line, msisdn);
+
+  await expect(confirm(msisdn)).rejects.toMatchObject({ code: 'forward_to_self' });
+});
+
+test('forwarding to a pending golden number of the same line is refused', async () => {
+  const [msisdn] = await createGoldenNumbers();
+  const { api, line, reserve, confirm } = await buyer();
+  await reserve(msisdn);
+  await confirm(msisdn);
+
+  const outcome = await forwardCalls(api, line, msisdn);
+
+  expect(outcome).toMatchObject({ accepted: 0, skipped: { forward_to_self: [line.id] } });
+});

@@ -177,3 +177,10 @@ test('an offer feed keeps an audience that it leaves out, and names what is wron
     await expect(feed(fields)).rejects.toMatchObject({ details: { issues: [{ row: 1, field }] } });
   }
 });
+
+test('an offer duration is counted in Kyiv months', async () => {
+  const [{ endsAt }] = await sql(
+    `select private.add_kyiv_months('2026-03-01T00:30+02', 1) as "endsAt"`,
+  );
+  expect(endsAt.getTime()).toBe(Date.parse('2026-04-01T00:30+03:00'));
+});

@@ -5,6 +5,7 @@ import { SMTPServer } from 'smtp-server';
 
 import { PORTS } from '../ports';
 import { sql } from './database';
+import { localProject } from './project';
 
 const TAKE_OVER_MS = 1000;
 
@@ -22,7 +23,7 @@ async function keep(message: Buffer): Promise<void> {
 }
 
 /** A real SMTP server for the functions' mail, until this process ends. mailbox.ts reads from it. */
-export function startMailCatcher(): Promise<void> {
+export function startMailCatcher(port = PORTS.smtp): Promise<void> {
   const server = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
@@ -35,9 +36,11 @@ export function startMailCatcher(): Promise<void> {
     server.on('error', (error: NodeJS.ErrnoException) => {
       // The demo and the tests share one catcher: whichever is left takes the port.
       if (error.code === 'EADDRINUSE')
-        setTimeout(() => void startMailCatcher(), TAKE_OVER_MS).unref();
+        setTimeout(() => void startMailCatcher(port), TAKE_OVER_MS).unref();
       resolve();
     });
-    server.listen(PORTS.smtp, '127.0.0.1', resolve).unref();
+    // The stock CLI runs functions in a container, which cannot reach the host's loopback on Linux.
+    const host = localProject().mailpitUrl ? '0.0.0.0' : '127.0.0.1';
+    server.listen(port, host, resolve).unref();
   });
 }

@@ -14,7 +14,7 @@ interface Deployed {
   functions: string;
 }
 
-function writeFunctionSecrets(): void {
+function writeFunctionSecrets(smtpPort: number): void {
   if (existsSync(SECRETS_FILE) && !readFileSync(SECRETS_FILE, 'utf8').startsWith(SECRETS_HEADER)) {
     throw new Error(`${SECRETS_FILE} holds your own secrets. Move them to supabase/secrets.env.`);
   }
@@ -23,7 +23,7 @@ function writeFunctionSecrets(): void {
   const secrets = {
     ...LOCAL_SECRETS,
     APP_URL: `http://127.0.0.1:${PORTS.web}`,
-    SMTP_URL: `smtp://${host}:${PORTS.smtp}`,
+    SMTP_URL: `smtp://${host}:${smtpPort}`,
     MAIL_FROM: 'Liniya <no-reply@liniya.test>',
     SMDP_ADDRESS: 'smdp.liniya.test',
   };
@@ -51,17 +51,17 @@ async function recordDeployed({ migrations, functions }: Deployed): Promise<void
 }
 
 /** Brings the local Supabase up to date with this checkout. Does nothing if it already is. */
-export async function startBackend(): Promise<void> {
-  writeFunctionSecrets();
-  const wanted: Deployed = {
+export async function startBackend(smtpPort = PORTS.smtp): Promise<void> {
+  writeFunctionSecrets(smtpPort);
+  const expected: Deployed = {
     migrations: filesUnder('supabase/migrations').map((file) => fingerprint([file])),
     functions: fingerprint(['supabase/functions', 'supabase/config.toml']),
   };
   const isRewritten = (deployed?: Deployed): boolean =>
-    deployed?.migrations.some((hash, index) => hash !== wanted.migrations[index]) ?? false;
+    deployed?.migrations.some((hash, index) => hash !== expected.migrations[index]) ?? false;
 
   const deployed = await readDeployed();
-  if (JSON.stringify(deployed) === JSON.stringify(wanted) && (await isServing())) return;
+  if (JSON.stringify(deployed) === JSON.stringify(expected) && (await isServing())) return;
 
   console.log('Starting the local Supabase…');
   if (!isRewritten(deployed)) {
@@ -74,5 +74,5 @@ export async function startBackend(): Promise<void> {
     supabaseCommand('db', 'reset');
   }
   await waitFor('the Edge Functions to load', isServing, 180_000);
-  await recordDeployed(wanted);
+  await recordDeployed(expected);
 }

@@ -51,7 +51,7 @@ async function main(): Promise<void> {
   await startBackend();
   await startMailCatcher();
   await loadDemo();
-  buildSite();
+  await buildSite();
   await serveSite(PORTS.web);
 
   console.log(`\nLiniya is at http://127.0.0.1:${PORTS.web}\n\nSign in as:`);

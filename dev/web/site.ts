@@ -1,7 +1,8 @@
-import { execFileSync } from 'node:child_process';
+import { execFile } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { createServer, type Server } from 'node:http';
+import { promisify } from 'node:util';
 
 import compression from 'compression';
 import sirv, { type RequestHandler } from 'sirv';
@@ -20,13 +21,14 @@ const SOURCES = [
 ];
 
 /** Makes the production web build for the local project, unless it is up to date. */
-export function buildSite(): void {
+export async function buildSite(): Promise<void> {
   const settings = appSettings();
   const stamp = fingerprint(SOURCES, JSON.stringify(settings));
   if (existsSync(STAMP_FILE) && readFileSync(STAMP_FILE, 'utf8') === stamp) return;
 
   console.log('Building the web app…');
-  execFileSync('npm', ['run', 'build:web', '--', SITE_DIR], {
+  // Asynchronous, because the mail catcher in this process must keep responding.
+  await promisify(execFile)('npm', ['run', 'build:web', '--', SITE_DIR], {
     env: { ...process.env, ...EXPO_ENV, ...settings, NODE_ENV: 'production' },
     encoding: 'utf8',
   });

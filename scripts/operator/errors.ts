@@ -30,6 +30,8 @@ const REFUSALS: Record<string, string | ((details: RefusalDetails) => string)> =
   unknown_person: 'Nobody is registered in this role with this e-mail.',
   email_in_use: 'This e-mail is registered in another role or company. Revoke it there first.',
   registration_in_progress: 'Another request is registering this e-mail. Try again.',
+  golden_on_other_line: ({ ids }) =>
+    `Nothing was settled: another open line has the golden number of operation ${ids}. Close that line, or fail the operation.`,
   table_empty: 'Has no rows of data.',
   table_damaged: 'Is damaged, or is not an XLSX workbook.',
   table_not_utf8: 'Is not UTF-8 text. Save it as CSV UTF-8, or as XLSX with no password.',

@@ -28,6 +28,11 @@ create function private.kyiv_midnight(p_day date) returns timestamptz
 language sql immutable parallel safe
 return p_day::timestamp at time zone 'Europe/Kyiv';
 
+create function private.add_kyiv_months(p_at timestamptz, p_month_count int) returns timestamptz
+language sql immutable
+return (p_at at time zone 'Europe/Kyiv' + p_month_count * interval '1 month')
+  at time zone 'Europe/Kyiv';
+
 create function private.forbid_rewrite() returns trigger
 language plpgsql set search_path = '' as $$
 begin

@@ -20,6 +20,8 @@ create table public.events (
 );
 create index events_company_idx on public.events (company_id, at, id);
 create index events_line_idx on public.events (line_id, id);
+create index events_billing_names_idx on public.events (line_id, at)
+where result = 'done' and after ?| '{msisdn, label, costCentre}';
 create index events_batch_idx on public.events (batch_id, id);
 
 create trigger append_only before update or delete or truncate on public.events

@@ -10,8 +10,11 @@ begin
   perform private.lock_fed_companies(p_rows);
 
   with fed as materialized (
-    select r.*, a.id as account_id, a.company_id, l.id as line_id, l.msisdn, l.label, l.cost_centre,
-      t.id as stored_id,
+    select r.*, a.id as account_id, a.company_id, l.id as line_id, t.id as stored_id,
+      coalesce(previous ->> 'msisdn', l.msisdn) as msisdn,
+      case when previous ? 'label' then previous ->> 'label' else l.label end as label,
+      case when previous ? 'costCentre' then previous ->> 'costCentre' else l.cost_centre end
+        as cost_centre,
       case
         when a.id is null then private.issue(r.n, 'accountNumber', 'Is not a known account')
         when r.line_ref is not null and l.id is null then
@@ -38,6 +41,13 @@ begin
       select * from public.lines where ref = r.line_ref limit 1
     ) l on l.company_id = a.company_id
     left join lateral (select * from public.transactions where ref = r.ref limit 1) t on true
+    -- The values at posted_at of the fields that have changed since. The earliest change wins.
+    cross join lateral (
+      select jsonb_object_agg(field.key, field.value order by e.id desc) as previous
+      from public.events e, jsonb_each(e.before) field
+      where e.line_id = l.id and e.at > r.posted_at
+        and e.result = 'done' and e.after ?| '{msisdn, label, costCentre}'
+    ) history
   ), posted as (
     insert into public.transactions (
       ref, company_id, account_id, line_id, type, category, amount, net, vat, levy, description,

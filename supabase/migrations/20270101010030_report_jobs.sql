@@ -188,14 +188,18 @@ begin
   ));
 end $$;
 
--- The paths to keep in a job's folder, or null while the job is alive.
-create function public.report_files_to_keep(p_job_id uuid) returns jsonb
+-- The objects that a finished job stored and that its report does not list. Empty while it runs.
+create function public.list_orphaned_report_files(p_job_id uuid) returns jsonb
 language sql stable security definer set search_path = '' as $$
-  select jsonb_build_object('paths', coalesce(
-    (select jsonb_path_query_array(files, '$[*].path') from public.reports where job_id = p_job_id),
-    '[]'
+  select to_jsonb(array(
+    select o.name from storage.objects o
+    where o.bucket_id = 'reports' and starts_with(o.name, p_job_id || '/')
+      and not exists (select from private.report_jobs where id = p_job_id)
+      and not exists (
+        select from public.reports r
+        where r.job_id = p_job_id and jsonb_path_query_array(r.files, '$[*].path') ? o.name
+      )
   ))
-  where not exists (select from private.report_jobs where id = p_job_id)
 $$;
 
 create function public.due_report_sweeps() returns jsonb

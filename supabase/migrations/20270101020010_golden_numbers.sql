@@ -187,7 +187,13 @@ begin
   where msisdn = v_msisdn and line_id = line.id and reserved_until > now()
   returning one_time_fee into v_fee;
   if not found then perform private.refuse(409, 'golden_not_reserved'); end if;
-  if exists (select from public.forwardings where line_id = line.id and target = v_msisdn) then
+  if exists (select from public.forwardings where line_id = line.id and target = v_msisdn)
+    or exists (
+      select from public.operations o
+      where o.line_id = line.id and o.state = 'pending'
+        and jsonb_path_query_array(o.payload, '$.forwarding.*.target') ? v_msisdn
+    )
+  then
     perform private.refuse(409, 'forward_to_self');
   end if;
 

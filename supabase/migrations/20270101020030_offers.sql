@@ -174,7 +174,7 @@ begin
   select l.id, offer.id, l.company_id, o.payload -> 'offer',
     case when offer.kind <> 'bundle' then coalesce(offer.tariff_id, l.tariff_id) end,
     offer.service_id,
-    coalesce(now() + (o.payload #> '{offer,durationMonths}')::int * interval '1 month', 'infinity')
+    coalesce(private.add_kyiv_months(now(), (o.payload #> '{offer,durationMonths}')::int), 'infinity')
   from settled o
   join public.offers offer on offer.id = o.payload #>> '{offer,id}'
   join public.lines l on l.id = o.line_id

@@ -57,6 +57,10 @@ async function load(paths: string[], options: LoadOptions): Promise<void> {
       `No problems in ${counted(rowCount, 'row')} of ${counted(files.length, 'file')}.`,
     );
   }
+  // A later `--read-at now` would mark the same rows as fresh and overwrite newer changes.
+  if (operator && options.readAt) {
+    report(`To load these files again, pass --read-at ${options.readAt}.`);
+  }
   for (const file of files) {
     for (const feed of await readFeeds(file, options)) {
       if (operator) await sendFeed(operator, file.kind, feed);

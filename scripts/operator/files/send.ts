@@ -35,7 +35,7 @@ export async function sendFeed(
     const input = { rows: batch.map((row) => row.fields) } as EndpointInput<typeof endpoint>;
     const outcome = await operator(endpoint, input).catch((error: unknown) => {
       throw new InputError(
-        `${locateRefusal(error, feed, batch)}\nStopped after ${counted(sent, 'row')} of ${feed.name}. It is safe to run the same command again.`,
+        `${locateRefusal(error, feed, batch)}\nStopped after ${counted(sent, 'row')} of ${feed.name}. It is safe to load the files again.`,
       );
     });
     sent += batch.length;

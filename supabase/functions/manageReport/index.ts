@@ -5,7 +5,7 @@ import { requireCaller } from '../_shared/http/caller.ts';
 import { serve } from '../_shared/http/serve.ts';
 import { readWrite } from '../_shared/http/write.ts';
 import { startStep } from '../_shared/reports/dispatch.ts';
-import { sweep } from '../_shared/reports/folder.ts';
+import { removeOrphanedFiles } from '../_shared/reports/folder.ts';
 
 serve(async (request) => {
   const caller = await requireCaller(request, 'coordinator', 'manager');
@@ -16,6 +16,6 @@ serve(async (request) => {
   );
   // Should either fail, the tick makes up for it.
   const isQueued = input.action === 'retry' || input.action === 'runAgain';
-  inBackground(isQueued ? startStep(reportId) : sweep(jobId));
+  inBackground(isQueued ? startStep(reportId) : removeOrphanedFiles(jobId));
   return { reportId };
 });

@@ -1,7 +1,7 @@
 import { callDatabase, serviceClient } from '../database.ts';
 import { isRefusal } from '../domain/refusal.ts';
 import { requiredSetting } from '../settings.ts';
-import { sweep } from './folder.ts';
+import { removeOrphanedFiles } from './folder.ts';
 
 // Not the project's secret key: that is no JWT, and belongs only in the apikey header.
 export const BUILDER_SECRET = 'TICK_SECRET';
@@ -43,7 +43,7 @@ export function runMonthlyReports(): Promise<void> {
 
 export function sweepReportFolders(): Promise<void> {
   return forEachListed('due_report_sweeps', async (jobId) => {
-    await sweep(jobId);
+    await removeOrphanedFiles(jobId);
     await callDatabase('finish_report_sweep', { p_job_id: jobId });
   });
 }

@@ -3,7 +3,7 @@ import { BuildFailure } from './failure.ts';
 import { REPORTS_BUCKET } from '../domain/report.ts';
 
 const MAX_FILE_BYTES = 40_000_000;
-const LIST_SIZE = 1000;
+const REMOVE_BATCH_SIZE = 1000;
 
 const bucket = serviceClient.storage.from(REPORTS_BUCKET);
 
@@ -19,24 +19,11 @@ export async function load(path: string): Promise<Uint8Array> {
   return new Response(data).bytes();
 }
 
-async function listPaths(folder: string, offset = 0): Promise<string[]> {
-  const { data, error } = await bucket.list(folder, { limit: LIST_SIZE, offset });
-  if (error) throw error;
-  const paths = data.map(({ name }) => `${folder}/${name}`);
-  return data.length < LIST_SIZE
-    ? paths
-    : paths.concat(await listPaths(folder, offset + LIST_SIZE));
-}
-
-/** Removes whatever an ended job has stored that its report does not list. */
-export async function sweep(jobId: string): Promise<void> {
-  const kept = await callDatabase<{ paths: string[] } | null>('report_files_to_keep', {
-    p_job_id: jobId,
-  });
-  if (!kept) return;
-  const litter = (await listPaths(jobId)).filter((path) => !kept.paths.includes(path));
-  while (litter.length > 0) {
-    const { error } = await bucket.remove(litter.splice(0, LIST_SIZE));
+/** Removes the objects that a finished job stored and that its report does not list. */
+export async function removeOrphanedFiles(jobId: string): Promise<void> {
+  const paths = await callDatabase<string[]>('list_orphaned_report_files', { p_job_id: jobId });
+  while (paths.length > 0) {
+    const { error } = await bucket.remove(paths.splice(0, REMOVE_BATCH_SIZE));
     if (error) throw error;
   }
 }

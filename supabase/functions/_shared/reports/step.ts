@@ -1,7 +1,7 @@
 import { callDatabase } from '../database.ts';
 import { contentOf } from './content.ts';
 import { BuildFailure } from './failure.ts';
-import { load, store, sweep } from './folder.ts';
+import { load, removeOrphanedFiles, store } from './folder.ts';
 import { type Place, progressAt, readBatch, START } from './reader.ts';
 import type { Scope } from './scope.ts';
 import type { Writer, WriterSetup } from './writer.ts';
@@ -85,6 +85,6 @@ export async function takeStep(job: Job): Promise<boolean> {
       error instanceof BuildFailure ? error : new BuildFailure('report_broken', error);
     await callDatabase('fail_report_step', { ...leased, p_error: code, p_hopeless: hopeless });
   }
-  await sweep(job.id);
+  await removeOrphanedFiles(job.id);
   return false;
 }
