@@ -47,6 +47,7 @@ module.exports = {
   description,
   version,
   icon: './assets/icon.png',
+  orientation: 'portrait',
   userInterfaceStyle: 'light',
   locales: { en: { ios: PERMISSION_TEXTS.en }, uk: { ios: PERMISSION_TEXTS.uk } },
   ios: {

@@ -26,8 +26,14 @@ export default defineConfig({
     {
       name: 'phone',
       use: { viewport: { width: 390, height: 844 }, hasTouch: true },
-      grepInvert: /@desktop/,
+      grepInvert: /@desktop|@outage/,
     },
-    { name: 'desktop', use: { viewport: { width: 1440, height: 900 } }, grepInvert: /@phone/ },
+    {
+      name: 'desktop',
+      use: { viewport: { width: 1440, height: 900 } },
+      grepInvert: /@phone|@outage/,
+    },
+    // These stop the shared backend, so they run last and one at a time.
+    { name: 'outage', grep: /@outage/, workers: 1, dependencies: ['phone', 'desktop'] },
   ],
 });

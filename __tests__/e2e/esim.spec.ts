@@ -95,6 +95,6 @@ test('an eSIM is refused, issued, left to expire, issued again and installed @ph
   await installEsims(company);
   await expect(shown(page, 'The eSIM is installed')).toBeVisible();
   await expectFinished(page, 'esim-installed');
-  await button(page, 'Back to the number').click();
+  await page.getByRole('link', { name: 'Back to the number' }).click();
   await expect(page.getByRole('link', { name: 'Move eSIM' })).toBeVisible();
 });

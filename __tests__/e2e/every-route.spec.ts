@@ -39,7 +39,8 @@ for (const [language, width] of VIEWS) {
     test.slow();
     const busy = await busyCompany();
     await page.setViewportSize({ width: Number(width), height: 844 });
-    await page.addInitScript((it) => localStorage.setItem('liniya.language', `"${it}"`), language);
+    await page.goto('/robots.txt');
+    await page.evaluate((it) => localStorage.setItem('liniya.language', `"${it}"`), language);
 
     const visitors = [
       [null, /^\/(sign-in|\+)/],

@@ -70,7 +70,7 @@ test('a golden number is found, held, refused and then confirmed @desktop', asyn
   await settlePending(company);
   await expect(shown(page, 'The number has changed')).toBeVisible();
   await expectFinished(page, 'golden-done');
-  await button(page, 'Back to the number').click();
+  await page.getByRole('link', { name: 'Back to the number' }).click();
   await expect(page.getByRole('complementary')).toContainText(formatPhone(gold));
 });
 

@@ -1,8 +1,15 @@
 import { createCompany } from '@/dev/fixtures/company';
 
 import { button, expect, openAs, test } from '../support/browser';
+import { expectLines, goToSection } from '../support/numbers';
 
-const link = (page, href) => page.locator(`a[href="${href}"]`).filter({ visible: true }).last();
+/** Prefers a link in the screen, since a tab restores its section and does not open the root. */
+async function clickLinkTo(page, href) {
+  const selector = `a[href="${href}"]:visible`;
+  const screenLinks = page.getByRole('main').locator(selector);
+  const links = (await screenLinks.count()) > 0 ? screenLinks : page.locator(selector);
+  await links.last().click();
+}
 
 test('Back retraces the way across sections, and no screens pile up', async ({ page }) => {
   const { email, lines, accounts } = await createCompany({ lines: [{ label: 'Reception' }] });
@@ -10,7 +17,7 @@ test('Back retraces the way across sections, and no screens pile up', async ({ p
   const expectAt = (path) => expect.poll(() => new URL(page.url()).pathname).toBe(path);
   const follow = async (path) => {
     if (path === line) await page.getByText('Reception').filter({ visible: true }).click();
-    else await link(page, path).click();
+    else await clickLinkTo(page, path);
     await expectAt(path);
   };
   await openAs(page, email);
@@ -33,4 +40,26 @@ test('Back retraces the way across sections, and no screens pile up', async ({ p
   await page.goto(account);
   await button(page, 'Back').click();
   await expectAt('/accounts');
+});
+
+test('a tab keeps its search while another tab is open @phone', async ({ page }) => {
+  const { email } = await createCompany({ lines: [{ label: 'Gate' }, { label: 'Van' }] });
+  await openAs(page, email, '/numbers?q=gate');
+
+  await goToSection(page, 'Chat');
+  await goToSection(page, 'Numbers');
+
+  await expect(page).toHaveURL('/numbers?q=gate');
+  await expectLines(page, ['Gate']);
+});
+
+test('browser Back hides a sheet together with its screen @desktop', async ({ page }) => {
+  await openAs(page, (await createCompany()).email);
+  await goToSection(page, 'Numbers');
+  await button(page, 'Usage').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+
+  await page.goBack();
+
+  await expect(page.getByRole('dialog')).toBeHidden();
 });

@@ -11,10 +11,9 @@ import { presetPeriod } from '@domain/period';
 import { formatPhone } from '@domain/phone';
 
 import { billedCompany, forMarch } from '../support/billed-company';
-import { button, expect, expectFinished, openAs, shown, test } from '../support/browser';
+import { button, expect, expectFinished, getLink, openAs, shown, test } from '../support/browser';
 import { managedCompany } from '../support/managed-company';
 
-const link = (page, name) => page.getByRole('link', { name }).filter({ visible: true }).first();
 const radio = (page, name) => page.getByRole('radio', { name });
 const dateField = (page, name) => page.getByRole('textbox', { name, exact: true });
 const cards = (page) =>
@@ -41,9 +40,9 @@ async function downloaded(page, control) {
 test('acceptance 6: a 13-month period shows an error, and Submit is disabled', async ({ page }) => {
   const { company, api } = await billedCompany();
   await openAs(page, company.email);
-  await link(page, 'Reports').click();
+  await getLink(page, 'Reports').click();
   await expect(shown(page, 'No reports yet')).toBeVisible();
-  await link(page, 'New report').click();
+  await getLink(page, 'New report').click();
   await radio(page, 'Itemised bill').click();
   await nextStep(page);
   await radio(page, 'XLSX').click();
@@ -234,7 +233,7 @@ test('a set-up is saved, run in one tap, mailed each month, renamed and deleted 
   await expect(page.getByRole('main')).toContainText(/Ready.*Monthly run ofDepartments/);
 
   await button(page, 'Back').click();
-  await link(page, 'Saved reports').click();
+  await getLink(page, 'Saved reports').click();
   await expect(shown(page, 'Monthly, next for')).toBeVisible();
   await expectFinished(page, 'saved-reports');
   await button(page, 'Run: Departments').click();
@@ -246,7 +245,7 @@ test('a set-up is saved, run in one tap, mailed each month, renamed and deleted 
     options: { costCentres: 'assigned' },
   });
 
-  await link(page, 'Saved reports').click();
+  await getLink(page, 'Saved reports').click();
   await button(page, 'Edit: Departments').click();
   await page.getByLabel('Name').fill('For the board');
   await page.getByRole('switch', { name: 'Repeat every month' }).click();
@@ -263,13 +262,13 @@ test('a number, an account and Activity each start their own report @desktop', a
   const { company, api } = await billedCompany();
   const courier = company.lines[1];
   await openAs(page, company.email, `/accounts/${company.accounts[0].id}`);
-  await link(page, 'Report on this account').click();
+  await getLink(page, 'Report on this account').click();
   await typePeriod(page, '01.03.2026', '31.03.2026');
   await expect(preview(page).getByRole('row').last()).toHaveText(/March 2026.*300\.00255\.00/);
 
-  await link(page, 'Numbers').click();
+  await getLink(page, 'Numbers').click();
   await shown(page, 'Курʼєр').click();
-  await link(page, 'Itemised bill').click();
+  await getLink(page, 'Itemised bill').click();
   await expect(radio(page, 'Payments')).toBeDisabled();
   await typePeriod(page, '01.03.2026', '31.03.2026');
   await page.getByRole('switch', { name: 'List every charge' }).click();
@@ -278,7 +277,7 @@ test('a number, an account and Activity each start their own report @desktop', a
   await expect(cards(page).first()).toContainText(formatPhone(courier.msisdn));
 
   await page.goto(`/activity?from=2026-03-01&to=2026-03-31&line=${courier.id}`);
-  await link(page, 'Change log').click();
+  await getLink(page, 'Change log').click();
   await button(page, 'Submit').click();
   await expect(cards(page).first()).toHaveText(/Change logReadyMarch 2026/);
   expect((await latest(api)).coverage.msisdn).toBe(courier.msisdn);
@@ -318,7 +317,7 @@ for (const { locale, size, words } of [
       await expectFinished(page, 'export');
       await page.keyboard.press('Escape');
 
-      await link(page, importing).click();
+      await getLink(page, importing).click();
       const [chooser] = await Promise.all([
         page.waitForEvent('filechooser'),
         button(page, choose).click(),

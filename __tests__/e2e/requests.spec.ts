@@ -3,11 +3,10 @@ import { blankPdf, pngOfSize } from '@/dev/fixtures/files';
 import { MAX_FILE_BYTES } from '@domain/attachment';
 import { formatPhone } from '@domain/phone';
 
-import { button, expect, expectFinished, openAs, shown, test } from '../support/browser';
+import { button, expect, expectFinished, getLink, openAs, shown, test } from '../support/browser';
 import { attach } from '../support/choose-files';
 import { managedCompany } from '../support/managed-company';
 
-const link = (page, name) => page.getByRole('link', { name }).filter({ visible: true }).first();
 const entry = (page, text) => page.getByRole('listitem').filter({ hasText: text });
 
 test('acceptance 10: the manager sets needsInfo with a comment, and the app shows both', async ({
@@ -19,7 +18,7 @@ test('acceptance 10: the manager sets needsInfo with a comment, and the app show
   await openAs(page, company.email, '/requests');
   await expect(shown(page, 'No requests yet')).toBeVisible();
 
-  await link(page, 'New request').click();
+  await getLink(page, 'New request').click();
   await page.getByRole('radio', { name: 'Owner change' }).click();
   await button(page, 'Send request').click();
   await expect(shown(page, 'Choose at least one number')).toBeVisible();
@@ -37,7 +36,7 @@ test('acceptance 10: the manager sets needsInfo with a comment, and the app show
   await expectFinished(page, 'request-form');
   await button(page, 'Send request').click();
   await expect(entry(page, 'He keeps the number')).toContainText('New');
-  await link(page, 'Home').click();
+  await getLink(page, 'Home').click();
 
   const desk = await otherBrowser(page.viewportSize());
   await openAs(desk, managerEmail, '/staff/queue');
@@ -52,8 +51,8 @@ test('acceptance 10: the manager sets needsInfo with a comment, and the app show
   await expect(entry(desk, 'Please attach')).toContainText('Needs info');
   await expectFinished(desk, 'queue-requests');
 
-  await link(page, 'Requests, unread: 1').click();
-  await link(page, /Needs info.*Unread/).click();
+  await getLink(page, 'Requests, unread: 1').click();
+  await getLink(page, /Needs info.*Unread/).click();
   await expect(entry(page, 'Please attach <b>his</b> consent.')).toContainText('Needs info');
   await expect(page.getByRole('link', { name: /^(Requests|More), unread/ })).toHaveCount(0);
   await expectFinished(page, 'request');
@@ -100,7 +99,7 @@ test('bad files are named, and a failed upload keeps the form for a retry @phone
   await page.close({ runBeforeUnload: true });
   await (await question).dismiss();
   await button(page, 'Back').click();
-  await link(page, 'New request').click();
+  await getLink(page, 'New request').click();
   await page.getByRole('radio', { name: 'Account action' }).click();
   await page.getByRole('radio', { name: 'Dispute a charge' }).click();
 
@@ -127,10 +126,10 @@ test('suspending a lost SIM leads to its filled-in replacement request', async (
   await page.getByRole('button', { name: /^Suspend/ }).click();
   await page.getByRole('radio', { name: 'Lost or stolen' }).click();
   await button(page.getByRole('dialog'), 'Suspend').click();
-  await expect(link(page, 'Request a new SIM')).toBeVisible();
+  await expect(getLink(page, 'Request a new SIM')).toBeVisible();
   await settlePending(company);
 
-  await link(page, 'Request a new SIM').click();
+  await getLink(page, 'Request a new SIM').click();
   await expect(button(page, `Numbers: Driver 4 · ${formatPhone(line.msisdn)}`)).toBeVisible();
   await expect(page.getByRole('radio', { name: 'Lost or stolen' })).toBeChecked();
   await button(page, 'Send request').click();

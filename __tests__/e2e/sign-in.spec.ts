@@ -13,6 +13,7 @@ import {
   shown,
   test,
 } from '../support/browser';
+import { expireSession } from '../support/faults';
 
 const storedKeys = (page) => page.evaluate(() => Object.keys(localStorage));
 
@@ -98,4 +99,32 @@ test('the language is kept, also for mail, and is all that sign-out leaves', asy
   await button(page.getByRole('dialog'), 'Вийти').click();
   await expect(page).toHaveURL('/sign-in');
   await expect.poll(() => storedKeys(page)).toEqual(['liniya.language']);
+});
+
+test('a mailed code can be entered after the response to Send code is lost @phone', async ({
+  page,
+}) => {
+  const { email, name } = await createCompany();
+  await page.route('**/auth/v1/otp*', (route) => route.fetch().then(() => route.abort()));
+  await page.goto('/sign-in');
+  const { code } = await askForCode(page, email);
+
+  await button(page, 'I already have a code').click();
+  await page.getByLabel('Code from the e-mail').fill(code);
+  await button(page, 'Sign in').click();
+
+  await expect(shown(page, name)).toBeVisible();
+});
+
+test('a typed search is not kept for the next user after a session expires @phone', async ({
+  page,
+}) => {
+  const { email } = await createCompany();
+  await openAs(page, email, '/numbers');
+  await page.getByLabel('Search numbers').fill('Olena');
+  await expect(page).toHaveURL('/numbers?q=Olena');
+
+  await expireSession(page, email);
+
+  await expect(page).toHaveURL('/sign-in?next=%2Fnumbers');
 });

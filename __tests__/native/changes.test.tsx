@@ -3,9 +3,7 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { createCompany, settlePending } from '@/dev/fixtures/company';
 
 import { apiAs } from '../support/api';
-import { fill, launch, press, setOnline } from '../support/native';
-
-const sees = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
+import { expectText, fill, launch, press, setOnline } from '../support/native';
 
 test('a number is labelled, changed and suspended from its own screen', async () => {
   const company = await createCompany();
@@ -15,9 +13,9 @@ test('a number is labelled, changed and suspended from its own screen', async ()
   await press(/^Tariff/);
   await press(/^Business Pro/, 'radio');
   await press('Continue');
-  await sees('+150.00 UAH');
+  await expectText('+150.00 UAH');
   await press('Confirm');
-  await sees('Waiting for the operator');
+  await expectText('Waiting for the operator');
 
   await press('Edit label');
   await fill('Label', 'Warehouse phone');
@@ -25,8 +23,8 @@ test('a number is labelled, changed and suspended from its own screen', async ()
   const rows = [{ lineId: line.id, notes: { label: 'Gate' } }];
   await colleague.write('saveNotes', { kind: 'notes', rows });
   await settlePending(company);
-  await sees('While you were editing, this was changed to “Gate”.');
-  await sees('Tariff change confirmed');
+  await expectText('While you were editing, this was changed to “Gate”.');
+  await expectText('Tariff change confirmed');
   await press('Save');
   expect(await screen.findByRole('heading', { name: 'Warehouse phone' })).toBeOnTheScreen();
 
@@ -34,7 +32,7 @@ test('a number is labelled, changed and suspended from its own screen', async ()
   await press('Always', 'switch');
   await fill('Forward all calls to', line.msisdn.slice(3));
   await press('Save');
-  await sees('A number cannot forward calls to itself');
+  await expectText('A number cannot forward calls to itself');
   await press('Close');
   await press('Discard');
 
@@ -42,7 +40,7 @@ test('a number is labelled, changed and suspended from its own screen', async ()
   await press('On leave', 'radio');
   const [inSheet] = screen.getAllByRole('button', { name: 'Suspend' });
   fireEvent.press(inSheet);
-  await sees('Pending');
+  await expectText('Pending');
   expect(await settlePending(company)).toMatchObject([{ payload: { reason: 'leave' } }]);
   expect(await screen.findByRole('button', { name: 'Resume' })).toBeEnabled();
   expect(screen.getByRole('button', { name: /^Tariff/ })).toBeDisabled();
@@ -59,15 +57,15 @@ test('several numbers are blocked at once, and the failures are retried', async 
     within(await screen.findByLabelText('Roaming')).getByRole('radio', { name: 'Block' }),
   );
   await press('Continue');
-  await sees('2 numbers will change');
-  await sees('It is already set this way');
+  await expectText('2 numbers will change');
+  await expectText('It is already set this way');
   await press('Confirm');
-  await sees('0 of 2 done');
+  await expectText('0 of 2 done');
 
   await settlePending(company, 'The switch did not answer');
   await press('Retry failed');
   await press('Confirm');
-  await sees('2 numbers are waiting for the operator');
+  await expectText('2 numbers are waiting for the operator');
   await settlePending(company);
-  await sees('2 of 2 done');
+  await expectText('2 of 2 done');
 });

@@ -9,7 +9,7 @@ import { issueDocument, pngOfSize } from '@/dev/fixtures/files';
 
 import { managedCompany, sha256, storedBytes } from '../support/managed-company';
 import { fill, launch, press, setOnline } from '../support/native';
-import { askCamera, pickers, picks } from '../support/pickers';
+import { askCamera, pickers, picks, selectSource } from '../support/pickers';
 
 const unsentKeys = async () =>
   (await AsyncStorage.getAllKeys()).filter((key) => key.includes('unsent'));
@@ -29,9 +29,9 @@ test('offline messages, an image and a draft outlive the session, and go in orde
   await press('Attach an image');
   expect(askCamera).not.toHaveBeenCalled();
   askCamera.mockResolvedValueOnce({ granted: false });
-  await press('Take a photo');
+  await selectSource('Take a photo');
   const picked = picks(pickers.files, 'screen.png', bytes);
-  await press('Choose a file instead');
+  await selectSource('Choose a file instead');
   await screen.findByText('screen.png');
   for (const text of ['First', 'Hello?', 'Hello?']) await write(text);
   await waitFor(() => expect(screen.getAllByText('Sending')).toHaveLength(3));

@@ -5,11 +5,9 @@ import { EID } from '@/dev/fixtures/esim';
 import { createGoldenNumbers, createOffer, withdrawGoldenNumbers } from '@/dev/fixtures/sales';
 import { formatPhone } from '@domain/phone';
 
-import { fill, launch, press } from '../support/native';
+import { expectText, fill, launch, press } from '../support/native';
 
 afterAll(withdrawGoldenNumbers);
-
-const sees = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
 
 test('a line gets a golden number and then an eSIM code', async () => {
   const company = await createCompany();
@@ -19,23 +17,23 @@ test('a line gets a golden number and then an eSIM code', async () => {
   await press(/Change to golden number/, 'link');
   await fill('Digit pattern', msisdn);
   await press(new RegExp(`\\${formatPhone(msisdn)}`));
-  await sees('Reserved for you');
+  await expectText('Reserved for you');
   await press('Confirm');
-  await sees('Old number');
+  await expectText('Old number');
   await settlePending(company);
-  await sees('The number has changed');
-  await press('Back to the number');
+  await expectText('The number has changed');
+  await press('Back to the number', 'link');
 
   await press(/Switch to eSIM/, 'link');
   await fill('EID', EID.slice(1));
   await press('Continue');
-  await sees('The EID must be exactly 32 digits');
+  await expectText('The EID must be exactly 32 digits');
   await fill('EID', EID);
   await press('Continue');
   await press('Confirm and issue code');
-  await sees('The operator is preparing the code');
+  await expectText('The operator is preparing the code');
   await settlePending(company);
-  await sees(/^LPA:1\$/);
+  await expectText(/^LPA:1\$/);
   expect(screen.getByRole('img', { name: 'QR code of the eSIM' })).toBeOnTheScreen();
 });
 
@@ -46,9 +44,9 @@ test('an offer is activated on the chosen lines', async () => {
   await press('Activate', 'link');
   await press(/Driver/, 'checkbox');
   await press('Continue with 1 number');
-  await sees(/−22\.50/);
+  await expectText(/−22\.50/);
   await press('Confirm');
-  await sees('0 of 1 done');
+  await expectText('0 of 1 done');
   expect(await settlePending(company)).toMatchObject([{ lineRef: company.lines[1].row.ref }]);
-  await sees('1 of 1 done');
+  await expectText('1 of 1 done');
 });

@@ -70,6 +70,7 @@ test('an offline copy in several parts is read whole or not at all', async () =>
     accountId: 'a',
     tariffId: 't',
     lastUsedAt: null,
+    offers: [],
   }));
   const secondPart = 'liniya.cache.someone.lines.1';
   owner$.set('someone');

@@ -5,7 +5,14 @@ import { blankPdf, issueDocument, pngOfSize, signCodesOf } from '@/dev/fixtures/
 
 import { managedCompany, sha256, storedBytes } from '../support/managed-company';
 import { fill, launch, press } from '../support/native';
-import { askCamera, askPhotos, pickers, picks } from '../support/pickers';
+import {
+  askCamera,
+  askPhotos,
+  expectSourceMenuMessage,
+  pickers,
+  picks,
+  selectSource,
+} from '../support/pickers';
 
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
 
@@ -17,21 +24,20 @@ test('a request takes a shot, a photo and a file, asking for each permission onl
   await fill('Subject', 'Damaged parcel');
   await fill('Description', 'The SIMs came bent.');
   await press(/^Attach files/);
-  await screen.findByText('Take a photo');
   expect(askCamera).not.toHaveBeenCalled();
   expect(askPhotos).not.toHaveBeenCalled();
 
   askCamera.mockResolvedValueOnce({ granted: false });
-  await press('Take a photo');
-  await screen.findByText(/no access to the camera/);
+  await selectSource('Take a photo');
+  await expectSourceMenuMessage(/no access to the camera/);
   askPhotos.mockResolvedValueOnce({ granted: false });
-  await press('Choose from photos');
-  await screen.findByText(/no access to your photos/);
+  await selectSource('Choose from photos');
+  await expectSourceMenuMessage(/no access to your photos/);
   expect(pickers.camera).not.toHaveBeenCalled();
   expect(pickers.photos).not.toHaveBeenCalled();
 
   picks(pickers.files, 'Заява №3.pdf', statement);
-  await press('Choose a file instead');
+  await selectSource('Choose a file instead');
   await screen.findByText('Заява №3.pdf');
 
   askCamera.mockResolvedValue({ granted: true });
@@ -43,7 +49,7 @@ test('a request takes a shot, a photo and a file, asking for each permission onl
   ]) {
     picks(picker, name, bytes);
     await press(/^Attach files/);
-    await press(source);
+    await selectSource(source);
     await screen.findByText(shown);
   }
 

@@ -5,7 +5,7 @@ import { startServices } from './services';
 
 export default async function start() {
   await startServices();
-  buildSite();
+  await buildSite();
   const server = await serveSite(PORTS.testWeb);
   return () => void server.close();
 }

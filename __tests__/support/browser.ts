@@ -66,6 +66,10 @@ export async function signInThroughScreens(page, email) {
 
 export const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 
+/** The first visible link whose accessible name matches `name`. */
+export const getLink = (scope, name) =>
+  scope.getByRole('link', { name }).filter({ visible: true }).first();
+
 /** Text in view. Screens under the open one stay in the page, hidden. */
 export const shown = (scope, text) => scope.getByText(text).filter({ visible: true });
 

@@ -32,11 +32,16 @@ export async function launch(path, email = null) {
 
 /** Presses the last match, which is the one in an open sheet. */
 export async function press(name, role = 'button') {
-  fireEvent.press((await screen.findAllByRole(role, { name, disabled: false })).at(-1));
+  const elements = await screen.findAllByRole(role, { name, disabled: false });
+  fireEvent.press(elements.at(-1), new Event('press', { cancelable: true }));
 }
 
 export async function fill(label, text) {
   fireEvent.changeText((await screen.findAllByLabelText(label)).at(-1), text);
+}
+
+export async function expectText(text) {
+  expect(await screen.findByText(text)).toBeOnTheScreen();
 }
 
 export const setOnline = (online) => act(async () => device.setOnline(online));

@@ -1,8 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
+import { waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
+import { ActionSheetIOS, Platform } from 'react-native';
+
+import { expectText, press } from './native';
 
 export {
   requestCameraPermissionsAsync as askCamera,
@@ -21,4 +25,23 @@ export function picks(picker, name, bytes) {
   file.write(new Uint8Array(bytes));
   picker.mockResolvedValueOnce({ assets: [{ uri: file.uri, name, fileName: name }] });
   return file;
+}
+
+/** The iOS action sheets that have been shown and not yet answered. */
+const pendingActionSheets = [];
+jest
+  .spyOn(ActionSheetIOS, 'showActionSheetWithOptions')
+  .mockImplementation((sheet, onSelect) => pendingActionSheets.push({ ...sheet, onSelect }));
+
+/** Selects `label` in the attachment menu: an action sheet on iOS, a bottom sheet on Android. */
+export async function selectSource(label) {
+  if (Platform.OS === 'android') return press(label);
+  await waitFor(() => expect(pendingActionSheets[0]?.options).toContain(label));
+  const { options, onSelect } = pendingActionSheets.shift();
+  onSelect(options.indexOf(label));
+}
+
+export async function expectSourceMenuMessage(pattern) {
+  if (Platform.OS === 'android') return expectText(pattern);
+  await waitFor(() => expect(pendingActionSheets[0]?.message).toMatch(pattern));
 }

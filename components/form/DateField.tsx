@@ -9,7 +9,7 @@ import { parseDay } from '@domain/period';
 
 import { Column, IconButton } from '../ui';
 import { Calendar } from './Calendar';
-import { TextField } from './TextField';
+import { TextField, PUNCTUATED_NUMBER_KEYBOARD } from './TextField';
 
 /** Reads what a DateField holds. */
 export const typedDaySchema = z.string().transform(parseDay).pipe(z.string('invalid_date'));
@@ -34,7 +34,7 @@ export function DateField({ earliest, onChange, ...field }: DateFieldProps): Rea
       <TextField
         {...field}
         placeholder={t('period.pattern')}
-        keyboardType="numbers-and-punctuation"
+        keyboardType={PUNCTUATED_NUMBER_KEYBOARD}
         onChangeText={onChange}
         accessory={
           <IconButton

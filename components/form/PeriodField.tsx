@@ -16,7 +16,7 @@ import {
 
 import { ChipChoice, Column, IconButton, Row, Text } from '../ui';
 import { Calendar } from './Calendar';
-import { TextField } from './TextField';
+import { TextField, PUNCTUATED_NUMBER_KEYBOARD } from './TextField';
 
 type End = keyof Period;
 const ENDS: End[] = ['from', 'to'];
@@ -79,7 +79,7 @@ export function PeriodField({ initial, onChange, earliest = '' }: PeriodFieldPro
             label={t(`period.${end}`)}
             value={typed[end]}
             placeholder={t('period.pattern')}
-            keyboardType="numbers-and-punctuation"
+            keyboardType={PUNCTUATED_NUMBER_KEYBOARD}
             error={
               typing === end || parseDay(typed[end]) ? undefined : format.error('invalid_date')
             }

@@ -1,5 +1,6 @@
 import { type ReactNode, type Ref, useId, useState } from 'react';
 import {
+  Platform,
   type StyleProp,
   StyleSheet,
   TextInput,
@@ -8,9 +9,14 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { useAnnouncement } from '@/lib/platform/use-announcement';
 import { colors, fonts, radius, sizes, space } from '@/lib/theme';
 
 import { Column, type Glyph, Icon, Text } from '../ui';
+
+/** Digits with `.`, `-` and `*`. Android has no `numbers-and-punctuation` keyboard type. */
+export const PUNCTUATED_NUMBER_KEYBOARD =
+  Platform.OS === 'android' ? 'phone-pad' : 'numbers-and-punctuation';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
@@ -44,6 +50,7 @@ export function TextField({
   const [focused, setFocused] = useState(false);
   const noteId = useId();
   const note = error ?? hint;
+  useAnnouncement(error);
   const inks = onNavy
     ? ({ label: 'onNavyMuted', hint: 'onNavyMuted', error: 'onNavyDanger' } as const)
     : ({ label: 'navy', hint: 'muted', error: 'danger' } as const);
@@ -67,6 +74,9 @@ export function TextField({
           aria-label={label}
           aria-invalid={Boolean(error)}
           aria-describedby={note ? noteId : undefined}
+          accessibilityHint={note}
+          // iOS scrolls a multiline input above the keyboard only if the input itself does not scroll.
+          scrollEnabled={!input.multiline || Boolean(round)}
           placeholderTextColor={colors.placeholder}
           maxFontSizeMultiplier={2}
           {...input}

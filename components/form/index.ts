@@ -6,5 +6,5 @@ export { PeriodChip } from './PeriodChip';
 export { PeriodField } from './PeriodField';
 export { SearchField } from './SearchField';
 export { Labelled, SelectButton, SelectField } from './SelectField';
-export { TextField } from './TextField';
+export { PUNCTUATED_NUMBER_KEYBOARD, TextField } from './TextField';
 export { type FieldProps, useField } from './use-field';

@@ -53,7 +53,7 @@ export function Screen({
     <KeyboardAvoidingView
       role="main"
       behavior="padding"
-      style={[styles.screen, wide && { paddingTop: insets.top }]}
+      style={[styles.screen, wide && { borderTopWidth: insets.top }]}
     >
       {!wide && <TopBar {...header} />}
       <OfflineBanner />
@@ -83,7 +83,8 @@ export function Screen({
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: colors.page },
+  // The top border is the background of the status bar, whose text is always light.
+  screen: { flex: 1, backgroundColor: colors.page, borderTopColor: colors.navy },
   bounds: { width: '100%' },
   centred: { alignSelf: 'center' },
   heading: { paddingTop: space.xl },

@@ -8,7 +8,13 @@ import { colors, radius, shadows, space } from '@/lib/theme';
 import { CountBadge, Icon, Text, Touchable } from '../ui';
 import { type Destination, useLinkProps } from './destination';
 
-export function TabBar({ destinations }: { destinations: Destination[] }): ReactNode {
+interface TabBarProps {
+  destinations: Destination[];
+  /** Called for an inactive tab. The active tab is a link to its root screen. */
+  onSelect: (href: string) => void;
+}
+
+export function TabBar({ destinations, onSelect }: TabBarProps): ReactNode {
   const t = useCommonStrings();
   const linkProps = useLinkProps();
   const insets = useSafeAreaInsets();
@@ -19,12 +25,17 @@ export function TabBar({ destinations }: { destinations: Destination[] }): React
       style={[styles.bar, { paddingBottom: Math.max(insets.bottom, space.sm) }]}
     >
       {destinations.map((destination) => {
-        const { label, icon, current, unread } = destination;
+        const { href, label, icon, current, unread } = destination;
         const ink = current ? 'onNavy' : 'navy';
         return (
           <Touchable
             key={label}
             {...linkProps(destination)}
+            onPress={(event) => {
+              if (current) return;
+              event.preventDefault();
+              onSelect(href);
+            }}
             feedback={current ? 'fade' : 'tint'}
             style={[styles.tab, current && styles.current]}
           >

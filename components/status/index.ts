@@ -1,4 +1,4 @@
-export { ConfirmSheet } from './ConfirmSheet';
+export { ConfirmActions, ConfirmSheet } from './ConfirmSheet';
 export { Countdown } from './Countdown';
 export { Loaded } from './Loaded';
 export { ShowMore } from './ShowMore';

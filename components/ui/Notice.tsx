@@ -5,6 +5,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useAnnouncement } from '@/lib/platform/use-announcement';
 import { radius, space, type Tone, tones } from '@/lib/theme';
 
 import { type Glyph, Icon } from './Icon';
@@ -28,6 +29,7 @@ interface NoticeProps {
 
 export function Notice({ text, title, tone = 'neutral', icon, action }: NoticeProps): ReactNode {
   const { ink, ground } = tones[tone];
+  useAnnouncement(tone === 'danger' ? text : undefined);
   return (
     <Row
       gap="md"

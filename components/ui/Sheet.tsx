@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
@@ -26,7 +27,7 @@ export interface SheetProps {
   children?: ReactNode;
 }
 
-/** A bottom sheet on a phone and a dialog when wide. It is open for as long as it is rendered. */
+/** A bottom sheet on a phone and a dialog when wide. Visible while it is mounted on a focused screen. */
 export function Sheet({
   title,
   subtitle,
@@ -39,6 +40,7 @@ export function Sheet({
   const t = useCommonStrings();
   const { wide, narrow } = useLayout();
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   const [asking, setAsking] = useState(false);
   const dismiss = (): void => (dirty ? setAsking(true) : onClose());
   const sides = { paddingHorizontal: narrow ? space.lg : space.xl };
@@ -53,6 +55,7 @@ export function Sheet({
 
   return (
     <Modal
+      visible={isFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

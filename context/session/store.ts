@@ -10,7 +10,7 @@ import { SESSION_STORAGE_KEY } from '@/lib/backend/session-key';
 import { keepStored, readStored, wipeCache } from '@/lib/data/cache';
 import { keepDraftsOf } from '@/lib/data/drafts';
 import { owner$ } from '@/lib/data/owner';
-import { wipeDownloads } from '@/lib/files';
+import { deleteLocalFiles } from '@/lib/files';
 import { hideToast } from '@/lib/toast';
 import type { Language } from '@domain/language';
 import { type Profile, profileSchema } from '@domain/profile';
@@ -38,7 +38,7 @@ async function storedUserId(): Promise<string | undefined> {
 
 async function wipeDevice(): Promise<void> {
   await Promise.all([wipeCache(), AsyncStorage.removeItem(PROFILE_KEY)]);
-  wipeDownloads();
+  deleteLocalFiles();
 }
 
 async function enter(profile: Profile): Promise<void> {

@@ -13,10 +13,10 @@ import type { FileKind } from '@domain/attachment';
 import { FILE_TYPES } from '@domain/file-types';
 import { Refusal } from '@domain/refusal';
 
-export interface Wanted {
+export interface PickerOptions {
   kinds: readonly FileKind[];
   /** How many more files may be chosen. */
-  room: number;
+  maxCount: number;
   /** For a picture that comes without a name, as a camera's does. */
   photoName: string;
 }
@@ -39,7 +39,7 @@ function pictures({ assets }: ImagePickerResult, photoName: string): PickedFile[
 
 /** Where files come from. Each asks for its permission only when it is used. */
 export const SOURCES = {
-  async camera({ photoName }: Wanted): Promise<PickedFile[]> {
+  async camera({ photoName }: PickerOptions): Promise<PickedFile[]> {
     if (!(await requestCameraPermissionsAsync()).granted) throw new Refusal(403, 'camera_denied');
     const shot = await launchCameraAsync(IMAGE_OPTIONS).catch(() => {
       throw new Refusal(409, 'camera_unavailable');
@@ -47,17 +47,29 @@ export const SOURCES = {
     return pictures(shot, photoName).map((file) => ({ ...file, name: photoName }));
   },
 
-  async photos({ room, photoName }: Wanted): Promise<PickedFile[]> {
+  async photos({ maxCount, photoName }: PickerOptions): Promise<PickedFile[]> {
     const { granted } = await requestMediaLibraryPermissionsAsync();
     if (!granted) throw new Refusal(403, 'photos_denied');
-    const options = { ...IMAGE_OPTIONS, allowsMultipleSelection: room > 1, selectionLimit: room };
+    const options = {
+      ...IMAGE_OPTIONS,
+      allowsMultipleSelection: maxCount > 1,
+      selectionLimit: maxCount,
+    };
     return pictures(await launchImageLibraryAsync(options), photoName);
   },
 
-  files({ kinds, room }: Wanted): Promise<PickedFile[]> {
+  files({ kinds, maxCount }: PickerOptions): Promise<PickedFile[]> {
     const mimeTypes = kinds.map((kind) => FILE_TYPES[kind].mimeType);
-    return pickDocuments(mimeTypes, room > 1);
+    return pickDocuments(mimeTypes, maxCount > 1);
   },
 };
 
 export type Source = keyof typeof SOURCES;
+export const SOURCE_NAMES = Object.keys(SOURCES) as Source[];
+
+export interface SourceMenuProps {
+  /** Why the previously selected source failed, such as a denied permission. */
+  error: Refusal | null;
+  onSelect: (source: Source) => void;
+  onClose: () => void;
+}

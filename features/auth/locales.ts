@@ -7,6 +7,7 @@ export const useStrings = defineStrings('auth', {
     email: 'Work e-mail',
     emailHint: 'We’ll send a one-time code. No password needed.',
     sendCode: 'Send code',
+    enterCode: 'I already have a code',
     otherEmail: 'Use another e-mail',
     code: {
       title: 'Check your mail',
@@ -39,6 +40,7 @@ export const useStrings = defineStrings('auth', {
     email: 'Робоча пошта',
     emailHint: 'Надішлемо одноразовий код. Пароль не потрібен.',
     sendCode: 'Надіслати код',
+    enterCode: 'Я вже маю код',
     otherEmail: 'Вказати іншу пошту',
     code: {
       title: 'Перевірте пошту',

@@ -1,3 +1,5 @@
+import { useNavigation } from 'expo-router';
+
 import { type Task, useWrite } from '@/lib/data';
 import { showToast } from '@/lib/toast';
 
@@ -9,8 +11,9 @@ export function useQueue<Input>(
   write: (input: Input, key: string) => Promise<unknown>,
 ): Task<Input> {
   const t = useStrings();
+  const navigation = useNavigation();
   return useWrite(write, () => {
     showToast(t('submitted'));
-    showLatestReports();
+    if (navigation.isFocused()) showLatestReports();
   });
 }

@@ -5,9 +5,9 @@ import { Refusal, refusalBodySchema, refusalFromDatabase } from '@domain/refusal
 
 import { supabase } from './client';
 import { online$, sessionRejected } from './connection';
+import { REQUEST_TIMEOUT_MS } from './fetch-with-timeout';
 import { owner$ } from '../data/owner';
 
-const READ_TIMEOUT_MS = 20_000;
 const FUNCTION_TIMEOUT_MS = 60_000;
 const TOKEN_TIMEOUT_MS = 5000;
 const UNREACHABLE_STATUSES = [0, 502, 503, 504];
@@ -90,7 +90,7 @@ export async function rpc<Output>(
 ): Promise<Output> {
   const result = await send(async (): Promise<unknown> => {
     const timeout = new AbortController();
-    const timer = setTimeout(() => timeout.abort(), READ_TIMEOUT_MS);
+    const timer = setTimeout(() => timeout.abort(), REQUEST_TIMEOUT_MS);
     const { data, error, status } = await supabase().rpc(name, args).abortSignal(timeout.signal);
     clearTimeout(timer);
     // Ids come from addresses, which people cut short.

@@ -4,6 +4,7 @@ import once from 'lodash/once';
 
 import { keepText } from '../data/cache';
 import { settings } from '../settings';
+import { fetchWithTimeout } from './fetch-with-timeout';
 import { SESSION_STORAGE_KEY } from './session-key';
 
 const storage = { ...AsyncStorage, setItem: keepText };
@@ -14,5 +15,6 @@ export const supabase = once(() =>
     auth: { storage, storageKey: SESSION_STORAGE_KEY, detectSessionInUrl: false },
     // With retries, a read takes seven seconds to find out that the device is offline.
     db: { retry: false },
+    global: { fetch: fetchWithTimeout },
   }),
 );

@@ -1,13 +1,13 @@
 import { isViewable } from '@domain/file-types';
 
-import { signedUrl } from './storage';
+import { createSignedUrl } from './storage';
 import type { StoredFile } from './types';
 import { refusalFromStatus } from '../backend/calls';
 
 const OBJECT_URL_MS = 60_000;
 
 export async function download(file: StoredFile): Promise<File> {
-  const url = await signedUrl(file);
+  const url = await createSignedUrl(file);
   const cutOff = (): never => {
     throw refusalFromStatus(0);
   };
@@ -49,7 +49,7 @@ export async function openFile(file: StoredFile): Promise<void> {
   if (!tab) return saveFile(file);
   tab.opener = null;
   try {
-    tab.location.replace(await signedUrl(file));
+    tab.location.replace(await createSignedUrl(file));
   } catch (error) {
     tab.close();
     throw error;
@@ -57,5 +57,5 @@ export async function openFile(file: StoredFile): Promise<void> {
 }
 
 /** A browser's downloads are the user's own files, beyond the app's reach. */
-export const wipeDownloads = (): void => undefined;
-export const removeDownload: (file: StoredFile) => void = wipeDownloads;
+export const deleteLocalFiles = (): void => undefined;
+export const removeDownload: (file: StoredFile) => void = deleteLocalFiles;

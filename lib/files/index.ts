@@ -6,9 +6,9 @@ export {
   removeDownload,
   saveFile,
   shareFile,
-  wipeDownloads,
+  deleteLocalFiles,
 } from './deliver';
 export { pickDocuments } from './pick-documents';
 export { readBytes } from './read';
-export { signedUrl, upload } from './storage';
+export { createSignedUrl, upload } from './storage';
 export type { PickedFile, StorageKey, StoredFile } from './types';

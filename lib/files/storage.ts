@@ -24,12 +24,15 @@ async function refusalFromStorage(failure: StorageFailure): Promise<Refusal> {
   return status === 404 ? new Refusal(404, 'not_found') : refusalFromStatus(status);
 }
 
-/** A short-lived address. Make a new one for each use. */
-export function signedUrl({ bucket, path }: StorageKey): Promise<string> {
+/** A short-lived URL for one use. With `downloadName`, a browser saves the file under that name. */
+export function createSignedUrl(
+  { bucket, path }: StorageKey,
+  downloadName?: string,
+): Promise<string> {
   return send(async () => {
     const { data, error } = await supabase()
       .storage.from(bucket)
-      .createSignedUrl(path, SIGNED_URL_SECONDS);
+      .createSignedUrl(path, SIGNED_URL_SECONDS, { download: downloadName });
     if (error) throw await refusalFromStorage(error);
     return data.signedUrl;
   });

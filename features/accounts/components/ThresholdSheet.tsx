@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { FormField } from '@/components/form';
+import { FormField, PUNCTUATED_NUMBER_KEYBOARD } from '@/components/form';
 import { ConfirmSheet } from '@/components/status';
 import { Text } from '@/components/ui';
 import { useOnline, useWrite } from '@/lib/data';
@@ -55,7 +55,7 @@ export function ThresholdSheet({ account, onClose }: ThresholdSheetProps): React
         name="threshold"
         label={t('threshold.field')}
         hint={t('threshold.hint')}
-        keyboardType="numbers-and-punctuation"
+        keyboardType={PUNCTUATED_NUMBER_KEYBOARD}
         onSubmitEditing={online ? submit : undefined}
       />
     </ConfirmSheet>

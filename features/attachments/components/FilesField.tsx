@@ -55,7 +55,7 @@ export function FilesField({
       {value.length < max && (
         <FileChooser
           kinds={kinds}
-          room={max - value.length}
+          maxCount={max - value.length}
           onChosen={(choice) => change([...value, ...choice.files], choice.refused)}
         >
           {(open) => (

@@ -5,7 +5,7 @@ import { Image, type StyleProp, StyleSheet, type ViewStyle } from 'react-native'
 
 import { Icon, Touchable } from '@/components/ui';
 import { useOnline } from '@/lib/data';
-import { signedUrl, type StoredFile } from '@/lib/files';
+import { createSignedUrl, type StoredFile } from '@/lib/files';
 import { colors, radius } from '@/lib/theme';
 
 import { useStrings } from '../locales';
@@ -26,7 +26,7 @@ function Picture({ bucket, path }: StoredFile): ReactNode {
   const fail = useCallback(() => setUri(null), []);
 
   useEffect(() => {
-    if (online && !shown) signedUrl({ bucket, path }).then(setUri, fail);
+    if (online && !shown) createSignedUrl({ bucket, path }).then(setUri, fail);
   }, [bucket, path, online, shown, fail]);
 
   if (!uri) return <Icon glyph={uri === null || !online ? ImageOff : ImageGlyph} size={28} />;

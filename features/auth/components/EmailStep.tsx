@@ -30,6 +30,8 @@ export function EmailStep({ email, sessionExpired, onSent }: EmailStepProps): Re
   const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { email } });
   const sending = useTask(sendCode, (_, address) => onSent(address));
   const submit = form.handleSubmit((values) => sending.run(values.email));
+  // After a lost response or a resend limit, an earlier code may already be in the mailbox.
+  const showCodeStep = form.handleSubmit((values) => onSent(values.email));
 
   if (sending.error?.code === 'not_registered') {
     return (
@@ -48,6 +50,9 @@ export function EmailStep({ email, sessionExpired, onSent }: EmailStepProps): Re
         <>
           <TaskStatus task={sending} />
           <Button variant="accent" label={t('sendCode')} busy={sending.busy} onPress={submit} />
+          {sending.error && (
+            <Button small variant="onNavy" label={t('enterCode')} onPress={showCodeStep} />
+          )}
           <LanguageSwitch />
         </>
       }

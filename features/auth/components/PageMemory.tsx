@@ -1,21 +1,35 @@
-import { useUnstableGlobalHref } from 'expo-router';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { usePathname, useUnstableGlobalHref } from 'expo-router';
+import { type ReactNode, useEffect, useState } from 'react';
 
 import { useSession } from '@/context/session';
 
-let lastPage = '/';
+let returnHref = '/';
 
-/** The address that the app was opened at, or was on when its session ended. */
-export const interruptedPage = (): string => lastPage;
+/** The href to open after sign-in: the latest deep link, or the screen where the session ended. */
+export const getReturnHref = (): string => returnHref;
 
-/** The router forgets an address whose screens are not mounted, as they are not before sign-in. */
+/** Expo Router calls this with every URL that opens the native app, before it navigates. */
+export function recordDeepLink({ path: url }: { path: string }): string {
+  const href = url.replace(/^(https?:\/\/[^/]+|liniya:)?\/*/, '/');
+  if (!href.startsWith('/sign-in')) returnHref = href;
+  return url;
+}
+
+/** The router discards an href whose screens are not mounted, which is the case before sign-in. */
 export function PageMemory(): ReactNode {
-  const page = useUnstableGlobalHref();
+  const href = useUnstableGlobalHref();
+  const pathname = usePathname();
+  const [initialHref] = useState(href);
   const signedIn = useSession().status === 'signedIn';
-  const isFirst = useRef(true);
+
   useEffect(() => {
-    if (signedIn || isFirst.current) lastPage = page;
-    isFirst.current = false;
-  }, [page, signedIn]);
+    if (initialHref !== '/') returnHref = initialHref;
+  }, [initialHref]);
+
+  useEffect(() => {
+    // A query that this user typed, such as a search, must not reach the next user.
+    if (signedIn) returnHref = href === initialHref ? href : pathname;
+  }, [href, initialHref, pathname, signedIn]);
+
   return null;
 }

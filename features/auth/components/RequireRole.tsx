@@ -6,10 +6,10 @@ import type { Role } from '@domain/profile';
 
 import { START_PAGES } from '../destination';
 import { Opening } from './Opening';
-import { interruptedPage } from './PageMemory';
+import { getReturnHref } from './PageMemory';
 
 function ToSignIn({ comeBack }: { comeBack: boolean }): ReactNode {
-  const next = interruptedPage();
+  const next = getReturnHref();
   return (
     <Redirect href={{ pathname: '/sign-in', params: comeBack && next !== '/' ? { next } : {} }} />
   );

@@ -56,7 +56,7 @@ export function Composer({ companyId, onQueued }: ComposerProps): ReactNode {
       {problem && <Notice tone="danger" text={format.error(problem)} />}
       {image && <ChosenFileTile file={image} onRemove={() => changeDraft({ image: null })} />}
       <Row style={styles.controls}>
-        <FileChooser kinds={IMAGE_KINDS} room={1} onChosen={attach}>
+        <FileChooser kinds={IMAGE_KINDS} maxCount={1} onChosen={attach}>
           {(open) => (
             <IconButton icon={ImagePlus} label={t('attach')} onPress={open} style={styles.attach} />
           )}

@@ -1,4 +1,3 @@
-import { LegendList } from '@legendapp/list/react-native';
 import debounce from 'lodash/debounce';
 import Inbox from 'lucide-react-native/icons/inbox';
 import { type ReactNode, useMemo, useState } from 'react';
@@ -7,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { SearchField } from '@/components/form';
 import { usePullToRefresh } from '@/components/shell';
 import { Loaded, ShowMore } from '@/components/status';
-import { Column, EmptyState } from '@/components/ui';
+import { Column, EmptyState, VirtualList } from '@/components/ui';
 import type { ThreadSummary } from '@domain/message';
 import { foldText } from '@domain/text';
 
@@ -55,7 +54,7 @@ export function ThreadList({ openId, onOpen }: ThreadListProps): ReactNode {
               hint={t(`inbox.${nothing}.hint`)}
             />
           ) : (
-            <LegendList
+            <VirtualList
               {...pull}
               data={distinct(rows)}
               extraData={openId}

@@ -1,7 +1,7 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { type ReactNode, useState } from 'react';
 
-import { ConfirmSheet } from '@/components/status';
+import { ConfirmActions } from '@/components/status';
 import { Button, Sheet, Text } from '@/components/ui';
 import { useWrite } from '@/lib/data';
 import { showToast } from '@/lib/toast';
@@ -20,25 +20,30 @@ interface IssuedSheetProps {
 export function IssuedSheet({ document, onClose }: IssuedSheetProps): ReactNode {
   const t = useStrings();
   const { id, title, companyName, state } = document;
-  const [asking, setAsking] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
   const withdrawing = useWrite(withdrawDocument, () => {
     showToast(t('withdraw.done'));
     onClose();
   });
 
-  if (asking) {
+  if (isConfirming) {
     return (
-      <ConfirmSheet
-        destructive
+      <Sheet
         title={t('withdraw.question')}
         subtitle={title}
-        confirmLabel={t('withdraw.action')}
-        task={withdrawing}
-        onConfirm={() => withdrawing.run(id)}
-        onClose={() => setAsking(false)}
+        onClose={() => setIsConfirming(false)}
+        footer={
+          <ConfirmActions
+            destructive
+            task={withdrawing}
+            confirmLabel={t('withdraw.action')}
+            onConfirm={() => withdrawing.run(id)}
+            onCancel={() => setIsConfirming(false)}
+          />
+        }
       >
         <Text>{t('withdraw.effect', { company: companyName })}</Text>
-      </ConfirmSheet>
+      </Sheet>
     );
   }
 
@@ -47,7 +52,7 @@ export function IssuedSheet({ document, onClose }: IssuedSheetProps): ReactNode 
       variant="outline"
       icon={Undo2}
       label={t('withdraw.action')}
-      onPress={() => setAsking(true)}
+      onPress={() => setIsConfirming(true)}
     />
   );
   return (

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { SearchField } from '@/components/form';
+import { SearchField, PUNCTUATED_NUMBER_KEYBOARD } from '@/components/form';
 import { OfflineNotice, TaskStatus } from '@/components/status';
 import { ChipChoice, Column, Notice, Text } from '@/components/ui';
 import { LineStep } from '@/features/lines';
@@ -55,7 +55,7 @@ export function PickStep({ line, lastOrder, filter, moves }: PickStepProps): Rea
           placeholder={t('pattern.placeholder')}
           hint={t('pattern.hint')}
           error={filter.errorCode && format.error(filter.errorCode)}
-          keyboardType="numbers-and-punctuation"
+          keyboardType={PUNCTUATED_NUMBER_KEYBOARD}
           value={filter.text}
           onChangeText={filter.setText}
         />

@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { FormField, useField } from '@/components/form';
-import { ConfirmSheet, TaskButton } from '@/components/status';
+import { ConfirmActions, TaskButton } from '@/components/status';
 import { Button, Sheet, Text } from '@/components/ui';
 import { useWrite } from '@/lib/data';
 import { useCommonStrings } from '@/lib/i18n';
@@ -36,17 +36,22 @@ export function SavedSheet({ saved, onClose }: SavedSheetProps): ReactNode {
 
   if (deleting) {
     return (
-      <ConfirmSheet
-        destructive
-        task={deletion}
+      <Sheet
         title={t('saved.removeQuestion')}
         subtitle={saved.name}
-        confirmLabel={t('remove.action')}
-        onConfirm={() => deletion.run({ action: 'delete', savedReportId })}
         onClose={() => setDeleting(false)}
+        footer={
+          <ConfirmActions
+            destructive
+            task={deletion}
+            confirmLabel={t('remove.action')}
+            onConfirm={() => deletion.run({ action: 'delete', savedReportId })}
+            onCancel={() => setDeleting(false)}
+          />
+        }
       >
         <Text color="muted">{t('saved.removeEffect')}</Text>
-      </ConfirmSheet>
+      </Sheet>
     );
   }
   return (

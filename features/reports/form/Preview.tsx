@@ -19,7 +19,6 @@ import {
 import { useFormat } from '@/lib/i18n';
 import { colors, space } from '@/lib/theme';
 import type { Language } from '@domain/language';
-import { currencyName } from '@domain/money';
 import type { ReportRequest } from '@domain/report';
 import { type Figure, formatCell, type ReportPreview } from '@domain/report-table';
 import { REPORT_WORDS } from '@domain/report-wording';
@@ -42,7 +41,7 @@ function Total({ name, kind, value, main, language }: Figure & { language: Langu
   return (
     <Panel accessible style={[styles.total, main && styles.main]}>
       <Text variant="caption" color={main ? 'onNavy' : 'navy'}>
-        {kind === 'money' ? `${name}, ${currencyName(language)}` : name}
+        {name}
       </Text>
       <Text variant="heading" color={main ? 'onNavy' : 'navy'} figures>
         {formatCell(kind, value, language)}

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { z } from 'zod';
 
 import { FormField, useField } from '@/components/form';
@@ -52,7 +52,13 @@ export function EntryForm({ request }: { request: ServiceRequest }): ReactNode {
   const { control, setValue } = form;
   const statusField = useField(control, 'status');
   const files = useField(control, 'attachments');
-  useEffect(() => setValue('status', status), [setValue, status]);
+
+  // Skipped on mount, where it would overwrite the status of a restored draft.
+  const previousStatus = useRef(status);
+  useEffect(() => {
+    if (status !== previousStatus.current) setValue('status', status);
+    previousStatus.current = status;
+  }, [setValue, status]);
 
   const sending = useWrite(
     (entry: Entry, newKey) =>

@@ -63,6 +63,7 @@ export function RequestBrowser({
         role="region"
         aria-label={t('request')}
         tabIndex={0}
+        keyboardShouldPersistTaps="handled"
         style={styles.pane}
         contentContainerStyle={[styles.detail, !selectedId && styles.vacant]}
       >

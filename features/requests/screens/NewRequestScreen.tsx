@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 
@@ -71,13 +71,14 @@ function NewRequest(params: Params): ReactNode {
     resolver: resolverFor(subject),
   });
   const files = useField(form.control, 'attachments');
+  const navigation = useNavigation();
   const sending = useWrite(
     (request: FilledRequestForm & RequestSubject, newKey) =>
       sendOnce(newKey, (key) => writeRequest('fileRequest', company.id, { ...request, key })),
     (id) => {
       discard();
       showToast(t('form.sent'));
-      router.replace(`/requests/${id}`);
+      if (navigation.isFocused()) router.replace(`/requests/${id}`);
     },
   );
 

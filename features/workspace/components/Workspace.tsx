@@ -13,7 +13,7 @@ import { useLines } from '@/features/lines';
 import { useStrings } from '../locales';
 import { useSections } from '../sections';
 
-function SectionTabs(): ReactNode {
+function SectionTabs({ onSelect }: { onSelect: (href: string) => void }): ReactNode {
   const t = useStrings();
   const sections = useSections();
   const tabs = sections.filter((section) => section.tab);
@@ -27,7 +27,8 @@ function SectionTabs(): ReactNode {
       tab || href === '/notifications' ? 0 : unread,
     ),
   };
-  return <TabBar destinations={tabs.length < sections.length ? [...tabs, more] : tabs} />;
+  const destinations = tabs.length < sections.length ? [...tabs, more] : tabs;
+  return <TabBar destinations={destinations} onSelect={onSelect} />;
 }
 
 function SectionRail(): ReactNode {
@@ -47,7 +48,10 @@ function BackgroundWork(): ReactNode {
 const frame = (
   <>
     <UnsentMessageSender />
-    <Frame tabBar={<SectionTabs />} sideRail={<SectionRail />} />
+    <Frame
+      renderTabBar={(onSelect) => <SectionTabs onSelect={onSelect} />}
+      sideRail={<SectionRail />}
+    />
   </>
 );
 

@@ -1,0 +1,68 @@
+import { settlePending } from '@/dev/fixtures/company';
+import { charge } from '@/dev/fixtures/ledger';
+import { feedLedger, recentMonths } from '@/dev/sample/load';
+
+import { button, expect, expectFinished, getLink, openAs, shown, test } from '../support/browser';
+import { finish, sheet } from '../support/changes';
+import { managedCompany } from '../support/managed-company';
+import { expectLines, goToSection } from '../support/numbers';
+import { createSpendingCompany } from '../support/spending-company';
+
+test('Home lists a debt, an exceeded limit and unused lines with their amounts', async ({
+  page,
+}) => {
+  const { company } = await createSpendingCompany();
+  await openAs(page, company.email);
+
+  await expect(getLink(page, 'In debt')).toContainText('−500.00 UAH');
+  await expect(getLink(page, '1 number over its limit')).toContainText('100.00 UAH over');
+  await expect(getLink(page, '2 numbers unused')).toContainText('They cost 450.00 UAH a month');
+  await expectFinished(page, 'home');
+});
+
+test('all unused lines are suspended from Home', async ({ page }) => {
+  const { company, api } = await createSpendingCompany();
+  await openAs(page, company.email);
+
+  await getLink(page, '2 numbers unused').click();
+  await expectLines(page, ['Spare 1', 'Spare 2']);
+  await button(page.getByRole('toolbar'), 'Suspend').click();
+  await button(sheet(page), 'Continue').click();
+  await expect(sheet(page)).toContainText('2 numbers will change');
+  await finish(page);
+  await settlePending(company);
+  await expect(shown(page, '2 of 2 done')).toBeVisible();
+
+  const lines = await Promise.all(company.lines.map(api.line));
+  expect(lines.map((line) => line.status)).toEqual(['active', 'suspended', 'suspended', 'active']);
+  await goToSection(page, 'Home');
+  await expect(getLink(page, '1 number over its limit')).toBeVisible();
+  await expect(getLink(page, 'unused')).toBeHidden();
+});
+
+test('selecting a month in the chart shows its total @phone', async ({ page }) => {
+  const { company } = await createSpendingCompany();
+  const [previousMonth] = recentMonths(2);
+  await feedLedger([charge(company.lines[0], 12_345, { postedAt: `${previousMonth}T12:00:00Z` })]);
+  await openAs(page, company.email);
+
+  await page.getByRole('radio', { name: '123.45' }).click();
+
+  await expect(shown(page, /^Spent in/).locator('..')).toContainText('123.45 UAH');
+});
+
+test('a failed change on Home opens Activity filtered to failures @phone', async ({ page }) => {
+  const { company, api } = await managedCompany({ lines: [{ label: 'Gate' }, { label: 'Van' }] });
+  await api.change([company.lines[0]], { type: 'suspend' });
+  await settlePending(company);
+  await api.change([company.lines[1]], { type: 'suspend' });
+  await settlePending(company, 'The switch did not answer');
+  await openAs(page, company.email);
+
+  await getLink(page, '1 change failed').click();
+
+  await expect(shown(page, 'The switch did not answer')).toBeVisible();
+  await expect(shown(page, 'Van')).toBeVisible();
+  await expect(shown(page, 'Gate')).toBeHidden();
+  await expectFinished(page, 'activity-failed');
+});

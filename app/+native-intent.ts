@@ -1,0 +1,1 @@
+export { recordDeepLink as redirectSystemPath } from '@/features/auth';
