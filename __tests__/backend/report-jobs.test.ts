@@ -128,7 +128,7 @@ test('the tick restarts a build whose worker died, but not one that may be alive
 });
 
 test('a build that is started again and again as it runs gives one file', async () => {
-  const id = await queueReport(books, BILL, FEW_STEPS.xlsx / 4);
+  const id = await queueReport(books, BILL, FEW_STEPS.xlsx / 2);
   const job = await jobOf(id);
   while (await jobOf(id)) {
     await Promise.all(range(3).map(() => books.api.invoke('buildReport', { reportId: id })));
@@ -205,7 +205,7 @@ test('a long workbook comes in parts that split between lines', async () => {
       range(3).map(() => charge(line, 255, { postedAt: '2026-03-09T10:00:00Z' })),
     ),
   );
-  const job = await jobOf(await queueReport(company, BILL, 0.0012));
+  const job = await jobOf(await queueReport(company, BILL, 0.0018));
   await finish(company, job.report_id);
   const [first, second, ...rest] = await expectBuilt(company, BILL, job);
   expect(rest).toEqual([]);

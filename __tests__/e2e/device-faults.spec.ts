@@ -102,6 +102,7 @@ test('a coordinator revoked before confirming changes nothing @phone', async ({ 
   const { company } = await openLine(page);
   await row(page, 'Tariff').click();
   await chooseTariff(page, 'Business Pro');
+  await expect(button(sheet(page), 'Confirm')).toBeEnabled();
   // Polls are left pending so that requestChange is the first call after the revocation.
   await page.route('**/rpc/pulse', () => {});
   await operator('revokeCoordinator', { email: company.email });

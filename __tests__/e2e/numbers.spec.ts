@@ -273,3 +273,18 @@ test('polling rests while the page is hidden, and catches up when it is shown @d
   await page.clock.resume();
   await expectLines(page, ['Suspended']);
 });
+
+test('a long list updates behind an open number @phone', async ({ page }) => {
+  const company = await createCompany({ lines: drivers(300) });
+  await openAs(page, company.email, '/numbers?sort=label');
+  await lineWith(page, 'Driver 1.').click();
+
+  await button(page, 'Edit label').click();
+  await page.getByRole('textbox', { name: 'Label' }).fill('Warehouse');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('heading', { name: 'Warehouse' })).toBeVisible();
+  await button(page, 'Back').click();
+
+  await expect(lineWith(page, 'Driver 2.')).toBeInViewport();
+  expect(await drawnLines(page).count()).toBeLessThan(50);
+});

@@ -1,5 +1,11 @@
 import { Stack, useIsFocused } from 'expo-router';
 import { type ComponentProps, type ReactNode, useEffect, useRef } from 'react';
+import { Platform } from 'react-native';
+
+import { HiddenWhenUnfocused } from './HiddenWhenUnfocused';
+
+// On the web this keeps covered screens laid out. HiddenWhenUnfocused hides them instead.
+const PRESENTATION = Platform.OS === 'web' ? 'transparentModal' : 'card';
 
 export type StackLayoutProps = Parameters<NonNullable<ComponentProps<typeof Stack>['layout']>>[0];
 
@@ -28,7 +34,8 @@ interface SectionStackProps {
 export function SectionStack({ layout }: SectionStackProps): ReactNode {
   return (
     <Stack
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, presentation: PRESENTATION }}
+      screenLayout={({ children }) => <HiddenWhenUnfocused>{children}</HiddenWhenUnfocused>}
       layout={(props) => (
         <StartedAfresh {...props}>{layout ? layout(props) : props.children}</StartedAfresh>
       )}

@@ -19,4 +19,3 @@ export { Skeleton, SkeletonRows } from './Skeleton';
 export { Column, Row } from './Stack';
 export { Text } from './Text';
 export { Touchable } from './Touchable';
-export { VirtualList } from './VirtualList';

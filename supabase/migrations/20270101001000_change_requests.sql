@@ -100,6 +100,10 @@ begin
   select c.line_id,
     coalesce(c.refusal, case
       when jsonb_path_query_array(p_rules, '$.*.target') ? (c.line).msisdn then 'forward_to_self'
+      when jsonb_path_query_array(p_rules, '$.*.target') ? (
+        select o.payload ->> 'msisdn' from public.operations o
+        where o.line_id = c.line_id and o.type = 'golden' and o.state = 'pending'
+      ) then 'forward_to_self'
       when changed = '{}' then 'no_change'
     end),
     jsonb_build_object('forwarding', changed),

@@ -1,9 +1,9 @@
-import type { LegendListRef } from '@legendapp/list/react-native';
+import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TaskStatus } from '@/components/status';
-import { Button, Column, Text, VirtualList } from '@/components/ui';
+import { Button, Column, Text } from '@/components/ui';
 import { useOnline, useTask, useToday } from '@/lib/data';
 import { useFormat } from '@/lib/i18n';
 import { space } from '@/lib/theme';
@@ -63,7 +63,7 @@ export function MessageList({ ref, thread, items }: MessageListProps): ReactNode
   );
 
   return (
-    <VirtualList
+    <LegendList
       ref={ref}
       role="region"
       aria-label={t('conversation')}

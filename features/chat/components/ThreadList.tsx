@@ -1,3 +1,4 @@
+import { LegendList } from '@legendapp/list/react-native';
 import debounce from 'lodash/debounce';
 import Inbox from 'lucide-react-native/icons/inbox';
 import { type ReactNode, useMemo, useState } from 'react';
@@ -6,7 +7,7 @@ import { StyleSheet } from 'react-native';
 import { SearchField } from '@/components/form';
 import { usePullToRefresh } from '@/components/shell';
 import { Loaded, ShowMore } from '@/components/status';
-import { Column, EmptyState, VirtualList } from '@/components/ui';
+import { Column, EmptyState } from '@/components/ui';
 import type { ThreadSummary } from '@domain/message';
 import { foldText } from '@domain/text';
 
@@ -54,7 +55,7 @@ export function ThreadList({ openId, onOpen }: ThreadListProps): ReactNode {
               hint={t(`inbox.${nothing}.hint`)}
             />
           ) : (
-            <VirtualList
+            <LegendList
               {...pull}
               data={distinct(rows)}
               extraData={openId}

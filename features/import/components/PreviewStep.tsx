@@ -1,3 +1,4 @@
+import { LegendList } from '@legendapp/list/react-native';
 import sortBy from 'lodash/sortBy';
 import Columns3 from 'lucide-react-native/icons/columns-3';
 import ListChecks from 'lucide-react-native/icons/list-checks';
@@ -15,7 +16,6 @@ import {
   Notice,
   Row,
   Text,
-  VirtualList,
 } from '@/components/ui';
 import { useWrite } from '@/lib/data';
 import { useFormat } from '@/lib/i18n';
@@ -122,7 +122,7 @@ export function PreviewStep({
   );
 
   const list = (
-    <VirtualList<RowChange | BadRow>
+    <LegendList<RowChange | BadRow>
       tabIndex={0}
       data={rows}
       keyExtractor={({ row }) => String(row)}

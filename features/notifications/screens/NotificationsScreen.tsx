@@ -1,3 +1,4 @@
+import { LegendList } from '@legendapp/list/react-native';
 import Bell from 'lucide-react-native/icons/bell';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import type { ReactNode } from 'react';
@@ -5,7 +6,7 @@ import { StyleSheet } from 'react-native';
 
 import { BarAction, Screen, usePullToRefresh } from '@/components/shell';
 import { Loaded, ShowMore, TaskStatus } from '@/components/status';
-import { Card, Column, Divider, EmptyState, VirtualList } from '@/components/ui';
+import { Card, Column, Divider, EmptyState } from '@/components/ui';
 import { useOnline, useWrite } from '@/lib/data';
 import { useLayout } from '@/lib/layout';
 import { space } from '@/lib/theme';
@@ -51,7 +52,7 @@ export function NotificationsScreen(): ReactNode {
             rows.length === 0 ? (
               <EmptyState icon={Bell} title={t('empty.title')} hint={t('empty.hint')} />
             ) : (
-              <VirtualList
+              <LegendList
                 {...pull}
                 data={rows}
                 keyExtractor={({ id }) => String(id)}

@@ -1,9 +1,9 @@
-import type { LegendListRef } from '@legendapp/list/react-native';
+import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import { type ReactNode, useMemo, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { usePullToRefresh } from '@/components/shell';
-import { Chip, ChipStrip, Column, Row, Text, VirtualList } from '@/components/ui';
+import { Chip, ChipStrip, Column, Row, Text } from '@/components/ui';
 import { useCommonStrings } from '@/lib/i18n';
 import { useLayout } from '@/lib/layout';
 
@@ -62,7 +62,7 @@ export function LineList({ selecting, ...results }: Results & { selecting: boole
       </ChipStrip>
       {selecting && <SelectAll lines={matches} complete={complete} />}
       <Column grow style={{ marginHorizontal: -gutter }}>
-        <VirtualList
+        <LegendList
           ref={list}
           {...pull}
           recycleItems

@@ -1,9 +1,9 @@
-import type { LegendListRef } from '@legendapp/list/react-native';
+import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import FunnelX from 'lucide-react-native/icons/funnel-x';
 import { type ReactNode, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, type TextInput, useWindowDimensions, View } from 'react-native';
 
-import { ChipStrip, Column, IconButton, Row, VirtualList } from '@/components/ui';
+import { ChipStrip, Column, IconButton, Row } from '@/components/ui';
 import { useLanguage } from '@/lib/i18n';
 import { colors, radius, shadows, space } from '@/lib/theme';
 import type { Line } from '@domain/line';
@@ -128,7 +128,7 @@ export function LineTable({
       <View style={styles.card}>
         <TableHead id={HEAD_ID} columns={layout.columns} {...results} />
         {matches.length === 0 && <NoMatch {...results} />}
-        <VirtualList
+        <LegendList
           ref={list}
           id={TABLE_ID}
           role="grid"

@@ -1,9 +1,10 @@
+import { LegendList } from '@legendapp/list/react-native';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CheckRow, SearchField } from '@/components/form';
-import { Column, Divider, EmptyState, VirtualList } from '@/components/ui';
+import { Column, Divider, EmptyState } from '@/components/ui';
 import { lineName, searchLines } from '@/features/lines';
 import { useFormat } from '@/lib/i18n';
 import { space } from '@/lib/theme';
@@ -68,7 +69,7 @@ export function LineSelector({
             onChange={(ticked) => tick(matches, ticked)}
           />
           <View style={styles.bleed}>
-            <VirtualList
+            <LegendList
               key={search}
               recycleItems
               data={matches}
