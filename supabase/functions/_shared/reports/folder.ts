@@ -1,5 +1,6 @@
 import { callDatabase, serviceClient } from '../database.ts';
 import { BuildFailure } from './failure.ts';
+import { sumOf } from './scope.ts';
 import { REPORTS_BUCKET } from '../domain/report.ts';
 
 const MAX_FILE_BYTES = 40_000_000;
@@ -7,13 +8,20 @@ const REMOVE_BATCH_SIZE = 1000;
 
 const bucket = serviceClient.storage.from(REPORTS_BUCKET);
 
-export async function store(path: string, bytes: Uint8Array, contentType: string): Promise<void> {
-  if (bytes.length > MAX_FILE_BYTES) throw new BuildFailure('report_too_large', bytes.length);
-  const { error } = await bucket.upload(path, bytes, { contentType });
+/** Uploads `chunks` as a stream, because fetch copies a buffered body several times. */
+export async function uploadFile(
+  path: string,
+  chunks: Uint8Array[],
+  contentType: string,
+): Promise<{ path: string; size: number }> {
+  const size = sumOf(chunks, (chunk) => chunk.length);
+  if (size > MAX_FILE_BYTES) throw new BuildFailure('report_too_large', size);
+  const { error } = await bucket.upload(path, ReadableStream.from(chunks), { contentType });
   if (error) throw new BuildFailure('report_not_stored', error);
+  return { path, size };
 }
 
-export async function load(path: string): Promise<Uint8Array> {
+export async function downloadFile(path: string): Promise<Uint8Array> {
   const { data, error } = await bucket.download(path).asStream();
   if (error) throw new BuildFailure('report_not_stored', error);
   return new Response(data).bytes();

@@ -1,7 +1,7 @@
 import { callDatabase } from '../database.ts';
 import { contentOf } from './content.ts';
 import { BuildFailure } from './failure.ts';
-import { load, removeOrphanedFiles, store } from './folder.ts';
+import { downloadFile, removeOrphanedFiles, uploadFile } from './folder.ts';
 import { type Place, progressAt, readBatch, START } from './reader.ts';
 import type { Scope } from './scope.ts';
 import type { Writer, WriterSetup } from './writer.ts';
@@ -35,10 +35,10 @@ export const leaseStep = (reportId: string): Promise<Job | null> =>
 
 async function work({ id, lease, scope, pace, checkpoint }: Job): Promise<object> {
   // Named by the lease, so that a step which has lost its own never overwrites another's work.
-  async function put(extension: string, bytes: Uint8Array, type: string): Promise<string> {
-    const path = `${id}/${lease}.${extension}`;
-    await store(path, bytes, type);
-    return path;
+  const basePath = `${id}/${lease}`;
+
+  async function uploadPiece(bytes: Uint8Array): Promise<string> {
+    return (await uploadFile(`${basePath}.piece`, [bytes], 'application/octet-stream')).path;
   }
 
   const content = await contentOf(scope);
@@ -47,7 +47,7 @@ async function work({ id, lease, scope, pace, checkpoint }: Job): Promise<object
     content,
     pace,
     draft: checkpoint?.draft,
-    pieces: { put: (bytes) => put('piece', bytes, 'application/octet-stream'), get: load },
+    pieces: { put: uploadPiece, get: downloadFile },
   });
 
   let place = checkpoint?.place ?? START;
@@ -65,8 +65,8 @@ async function work({ id, lease, scope, pace, checkpoint }: Job): Promise<object
   const written = await writer.close({ number: files.length + 1, last });
   if ('draft' in written) return { ...progress, checkpoint: { place, files, ...written } };
 
-  const path = await put(scope.format, written.file, FILE_TYPES[scope.format].mimeType);
-  files.push({ path, size: written.file.length });
+  const { mimeType } = FILE_TYPES[scope.format];
+  files.push(await uploadFile(`${basePath}.${scope.format}`, written.chunks, mimeType));
   return last ? { ...progress, files } : { ...progress, checkpoint: { place, files } };
 }
 

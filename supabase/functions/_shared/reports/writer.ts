@@ -27,5 +27,6 @@ export interface Writer {
   add: (batch: Batch) => void;
   /** The step has done enough. */
   isFull: () => boolean;
-  close: (part: Part) => Promise<{ file: Uint8Array } | { draft: unknown }>;
+  /** Returns the finished file as consecutive `chunks`, or a `draft` for the next step. */
+  close: (part: Part) => Promise<{ chunks: Uint8Array[] } | { draft: unknown }>;
 }

@@ -1,3 +1,5 @@
+import { constants, deflateSync } from 'node:zlib';
+
 import type { Run, Typeface } from './typeface.ts';
 import { type Ink, PALETTE } from '../palette.ts';
 
@@ -26,12 +28,25 @@ const RGB = Object.fromEntries(
   ]),
 ) as Record<Ink, string>;
 
-const round = (value: number): number => Math.round(value * 100) / 100;
+/** By hundredths of a point. Coordinates repeat on every page, and converting a float is slow. */
+const formattedNumbers = new Map<number, string>();
+
+function formatNumber(value: number): string {
+  const hundredths = Math.round(value * 100);
+  let text = formattedNumbers.get(hundredths);
+  if (text === undefined) {
+    text = String(hundredths / 100);
+    formattedNumbers.set(hundredths, text);
+  }
+  return text;
+}
 
 /** One page as it is drawn, in points from its top left corner. Text lies over shapes. */
 export class Canvas {
   readonly width: number;
   readonly height: number;
+  /** The deflated content streams, in drawing order. */
+  readonly streams: Uint8Array[] = [];
   private shapes = '';
   private texts = '';
   private style: Partial<TextStyle> = {};
@@ -45,9 +60,14 @@ export class Canvas {
     return this.width - 2 * MARGIN;
   }
 
-  /** The page's one content stream. */
-  get operators(): string {
-    return `q 1 0 0 -1 0 ${this.height} cm\n${this.shapes}Q\nBT\n${this.texts}ET`;
+  /** Deflates the pending operators into `streams`, which frees their strings. */
+  flushOperators(): void {
+    const operators = `q 1 0 0 -1 0 ${this.height} cm\n${this.shapes}Q\nBT\n${this.texts}ET\n`;
+    const bytes = new TextEncoder().encode(operators);
+    this.streams.push(deflateSync(bytes, { level: constants.Z_BEST_SPEED }));
+    this.shapes = '';
+    this.texts = '';
+    this.style = {};
   }
 
   /** Fills a polygon, each of whose corners is rounded by `radius`. */
@@ -57,7 +77,7 @@ export class Canvas {
       const towards = (neighbour: number, distance: number): string => {
         const [toX = x, toY = y] = corners.at(neighbour % corners.length) ?? [];
         const share = distance / (Math.hypot(toX - x, toY - y) || 1);
-        return `${round(x + (toX - x) * share)} ${round(y + (toY - y) * share)}`;
+        return `${formatNumber(x + (toX - x) * share)} ${formatNumber(y + (toY - y) * share)}`;
       };
       const controls = [index - 1, index + 1].map((side) => towards(side, radius * CORNER));
       this.shapes += `${towards(index - 1, radius)} ${index ? 'l' : 'm'} ${controls.join(' ')} ${towards(index + 1, radius)} c\n`;
@@ -67,7 +87,7 @@ export class Canvas {
 
   box({ x, y, width, height }: Box, ink: Ink, radius = 0): void {
     if (radius === 0) {
-      this.shapes += `${RGB[ink]} rg ${round(x)} ${round(y)} ${round(width)} ${round(height)} re f\n`;
+      this.shapes += `${RGB[ink]} rg ${formatNumber(x)} ${formatNumber(y)} ${formatNumber(width)} ${formatNumber(height)} re f\n`;
       return;
     }
     const [right, bottom] = [x + width, y + height];
@@ -88,11 +108,11 @@ export class Canvas {
   /** `y` is the baseline. */
   run({ hex }: Run, x: number, y: number, style: TextStyle): void {
     if (style.face !== this.style.face || style.size !== this.style.size) {
-      this.texts += `/${style.face.key} ${round(style.size)} Tf\n`;
+      this.texts += `/${style.face.key} ${formatNumber(style.size)} Tf\n`;
     }
     if (style.ink !== this.style.ink) this.texts += `${RGB[style.ink]} rg\n`;
     this.style = style;
-    this.texts += `1 0 0 1 ${round(x)} ${round(this.height - y)} Tm<${hex}>Tj\n`;
+    this.texts += `1 0 0 1 ${formatNumber(x)} ${formatNumber(this.height - y)} Tm<${hex}>Tj\n`;
   }
 
   /** One line, set smaller if it is wider than `within`. Answers its width. */

@@ -54,6 +54,7 @@ export class Pages {
   }
 
   turn(landscape = this.page.landscape): void {
+    this.page.flushOperators();
     const page = new Canvas(landscape);
     drawLogo(page, this.faces, { y: 26, height: 15, onNavy: false });
     page.line(this.runningTitle, page.width - MARGIN, 37, {

@@ -29,14 +29,15 @@ export class Typeface {
   }
 
   run(text: string): Run {
-    let hex = '';
+    const codes: string[] = [];
     let width = 0;
     for (const character of text.normalize()) {
       const glyph = this.glyphs.get(character) ?? this.learn(character);
-      hex += glyph.hex;
+      codes.push(glyph.hex);
       width += glyph.width;
     }
-    return { hex, width };
+    // join returns a flat string. One built with += would be traversed again at every use.
+    return { hex: codes.join(''), width };
   }
 
   /**

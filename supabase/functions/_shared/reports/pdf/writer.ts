@@ -1,5 +1,3 @@
-import { constants, deflateSync } from 'node:zlib';
-
 import { PDFDocument, PDFName } from '@cantoo/pdf-lib';
 
 import { drawChart } from './chart.ts';
@@ -25,13 +23,14 @@ function addPages(document: PDFDocument, { all, faces }: Pages): void {
   const { context } = document;
   const fonts = Object.fromEntries(Object.values(faces).map(({ key, font }) => [key, font.ref]));
   const resources = context.register(context.obj({ Font: fonts }));
-  const encoder = new TextEncoder();
-  for (const { width, height, operators } of all) {
-    const bytes = deflateSync(encoder.encode(operators), { level: constants.Z_BEST_SPEED });
-    const contents = context.register(context.stream(bytes, { Filter: 'FlateDecode' }));
-    const { node } = document.addPage([width, height]);
+  for (const page of all) {
+    page.flushOperators();
+    const contents = page.streams.map((bytes) =>
+      context.register(context.stream(bytes, { Filter: 'FlateDecode' })),
+    );
+    const { node } = document.addPage([page.width, page.height]);
     node.set(PDFName.Resources, resources);
-    node.set(PDFName.Contents, contents);
+    node.set(PDFName.Contents, context.obj(contents));
   }
 }
 
@@ -84,7 +83,8 @@ export async function openPdf({ scope, content, pace }: WriterSetup): Promise<Wr
           (ofParts ? `${ofParts.name} · ` : '') + PAGE_NAMES[language](number, count),
       );
       addPages(document, pages);
-      return { file: await document.save({ useObjectStreams: false, objectsPerTick: Infinity }) };
+      const bytes = await document.save({ useObjectStreams: false, objectsPerTick: Infinity });
+      return { chunks: [bytes] };
     },
   };
 }

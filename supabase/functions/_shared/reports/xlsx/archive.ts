@@ -1,4 +1,3 @@
-import { Buffer } from 'node:buffer';
 import { constants, deflateRawSync } from 'node:zlib';
 
 import CRC32 from 'crc-32';
@@ -19,8 +18,7 @@ export const NO_TEXT: Digest = { crc: 0, size: 0 };
  * Deflates the next stretch of an entry, and adds it to `digest`. A stretch that is not the last
  * ends on a byte, so stretches deflated in different steps join into one stream.
  */
-export function deflateStretch(digest: Digest, text: string, last = false): Uint8Array {
-  const bytes = new TextEncoder().encode(text);
+export function deflateStretch(digest: Digest, bytes: Uint8Array, last = false): Uint8Array {
   // zlib.crc32 throws on Deno 2.1.
   digest.crc = CRC32.buf(bytes, digest.crc);
   digest.size += bytes.length;
@@ -40,18 +38,19 @@ export interface Entry {
   text: string;
 }
 
-export function zip(entries: Entry[]): Uint8Array {
+/** Returns the archive as consecutive chunks, which share memory with `entries`. */
+export function createZip(entries: Entry[]): Uint8Array[] {
   const chunks: Uint8Array[] = [];
   const archive = new Zip((error, chunk) => {
     if (error) throw error;
     chunks.push(chunk);
   });
   for (const { path, stretches = [], digest: { ...digest } = NO_TEXT, text } of entries) {
-    const ending = deflateStretch(digest, text, true);
+    const ending = deflateStretch(digest, new TextEncoder().encode(text), true);
     const file: ZipInputFile = { filename: path, compression: DEFLATE, ...digest };
     archive.add(file);
     for (const stretch of [...stretches, ending]) file.ondata?.(null, stretch, stretch === ending);
   }
   archive.end();
-  return Buffer.concat(chunks);
+  return chunks;
 }

@@ -1,3 +1,4 @@
+import type { ByteBuffer } from './byte-buffer.ts';
 import { styleIndex, type StyleName } from './styles.ts';
 import { escapeText } from './xml.ts';
 import type { Cell, CellKind } from '../../domain/report-table.ts';
@@ -43,28 +44,47 @@ export function cellWriter(kind: CellKind, style?: StyleName): CellWriter {
   }
 }
 
-/** Makes the XML of data rows, the first of which is the sheet's row `firstRow`. */
-export function rowsXml(kinds: CellKind[], rows: Cell[][], firstRow: number): string {
+/** Returns a function that appends a cell's XML, from the end of its reference on, to `output`. */
+function createCellAppender(output: ByteBuffer, kind: CellKind): (cell: string | number) => void {
+  const writeCell = cellWriter(kind);
+  // Timestamps seldom repeat, so they are not cached.
+  if (kind === 'time') return (cell) => output.appendAscii(writeCell(cell));
+
+  const encoder = new TextEncoder();
+  const encodedCells = new Map<Cell, Uint8Array>();
+  return (cell) => {
+    let bytes = encodedCells.get(cell);
+    if (!bytes) {
+      bytes = encoder.encode(writeCell(cell));
+      encodedCells.set(cell, bytes);
+    }
+    output.appendBytes(bytes);
+  };
+}
+
+/** Appends the XML of `rows` to `output`. `firstRowNumber` is the sheet row of `rows[0]`. */
+export function appendRows(
+  output: ByteBuffer,
+  kinds: CellKind[],
+  rows: Cell[][],
+  firstRowNumber: number,
+): void {
   const columns = kinds.map((kind, index) => ({
     index,
-    start: `<c r="${columnLetter(index)}`,
-    write: cellWriter(kind),
-    // Most values of a column repeat, and a look-up is cheaper than escaping or printing one.
-    written: new Map<Cell, string>(),
+    tagStart: `<c r="${columnLetter(index)}`,
+    appendCell: createCellAppender(output, kind),
   }));
 
-  let xml = '';
-  rows.forEach((row, offset) => {
-    const number = String(firstRow + offset);
-    xml += `<row r="${number}">`;
-    for (const { index, start, write, written } of columns) {
+  rows.forEach((row, rowIndex) => {
+    const rowNumber = String(firstRowNumber + rowIndex);
+    output.appendAscii(`<row r="${rowNumber}">`);
+    for (const { index, tagStart, appendCell } of columns) {
       const cell = row[index];
       if (cell === null || cell === undefined) continue;
-      let rest = written.get(cell);
-      if (rest === undefined) written.set(cell, (rest = write(cell)));
-      xml += start + number + rest;
+      output.appendAscii(tagStart);
+      output.appendAscii(rowNumber);
+      appendCell(cell);
     }
-    xml += '</row>';
+    output.appendAscii('</row>');
   });
-  return xml;
 }

@@ -1,7 +1,8 @@
 import { Buffer } from 'node:buffer';
 
-import { deflateStretch, type Digest, NO_TEXT, zip } from './archive.ts';
-import { rowsXml } from './rows.ts';
+import { createZip, deflateStretch, type Digest, NO_TEXT } from './archive.ts';
+import { ByteBuffer } from './byte-buffer.ts';
+import { appendRows } from './rows.ts';
 import { dataSheetEnd, dataSheetStart, summarySheet } from './sheets.ts';
 import { sheetPath, workbookFiles } from './workbook.ts';
 import { FILE_WORDS, headingOf, type Part } from '../heading.ts';
@@ -14,7 +15,7 @@ const BATCH_ROWS = 5000;
 const STEP_BYTES = 18_000_000;
 const STEP_MS = 10_000;
 const PART_ROWS = 500_000;
-/** A part is held in memory twice over while it is zipped, and once more as it is uploaded. */
+/** The step that assembles a part holds all of it in memory. */
 const PART_BYTES = 24_000_000;
 
 /** The part that is being written, as it is kept between steps. */
@@ -35,6 +36,7 @@ export function openXlsx({ scope, content, pace, pieces, ...setup }: WriterSetup
   const draft = (setup.draft ?? { sheets: {}, pieces: [] }) as Draft;
   const startedAt = performance.now();
   const fresh: Stretch[] = [];
+  const output = new ByteBuffer();
   let stepBytes = 0;
   let partBytes = sumOf(
     draft.pieces.flatMap((piece) => piece.stretches),
@@ -50,9 +52,11 @@ export function openXlsx({ scope, content, pace, pieces, ...setup }: WriterSetup
     const start = index in draft.sheets ? '' : dataSheetStart(table, rows, language);
     const sheet = (draft.sheets[index] ??= { rowCount: 0, digest: { ...NO_TEXT } });
     const kinds = table.columns.map((column) => column.kind);
-    const xml = start + rowsXml(kinds, rows, sheet.rowCount + 2);
-    if (!xml) return;
+    if (!start && rows.length === 0) return;
 
+    output.appendBytes(Buffer.from(start));
+    appendRows(output, kinds, rows, sheet.rowCount + 2);
+    const xml = output.takeBytes();
     const bytes = deflateStretch(sheet.digest, xml);
     fresh.push({ table: index, bytes });
     sheet.rowCount += rows.length;
@@ -72,7 +76,7 @@ export function openXlsx({ scope, content, pace, pieces, ...setup }: WriterSetup
     return stored;
   }
 
-  function assemble(stretches: Stretch[], part: Part): Uint8Array {
+  function assemble(stretches: Stretch[], part: Part): Uint8Array[] {
     const sheets = content.tables.flatMap((table, index) => {
       const sheet = draft.sheets[index];
       if (!sheet) return [];
@@ -88,7 +92,7 @@ export function openXlsx({ scope, content, pace, pieces, ...setup }: WriterSetup
       ...workbookFiles(FILE_WORDS.summary[language], sheets),
       [sheetPath(0)]: summarySheet(headingOf(scope, content), part, sheets, language),
     };
-    return zip([
+    return createZip([
       ...Object.entries(files).map(([path, text]) => ({ path, text })),
       ...sheets.map((sheet, index) => ({ ...sheet, path: sheetPath(index + 1) })),
     ]);
@@ -103,7 +107,7 @@ export function openXlsx({ scope, content, pace, pieces, ...setup }: WriterSetup
     async close(part) {
       // A step either writes rows or gathers stored ones, so that it never holds both in memory.
       if ((part.last || isPartFull()) && (fresh.length === 0 || draft.pieces.length === 0)) {
-        return { file: assemble([...(await storedStretches()), ...fresh], part) };
+        return { chunks: assemble([...(await storedStretches()), ...fresh], part) };
       }
       if (fresh.length > 0) {
         draft.pieces.push({
