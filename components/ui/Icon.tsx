@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { type ColorName, colors } from '@/lib/theme';
@@ -13,10 +13,14 @@ interface IconProps {
 }
 
 /** Decoration: the text or label beside it carries the meaning. */
-export function Icon({ glyph: Drawing, size = 20, color = 'navy' }: IconProps): ReactNode {
+export const Icon = memo(function Icon({
+  glyph: Drawing,
+  size = 20,
+  color = 'navy',
+}: IconProps): ReactNode {
   return (
     <View aria-hidden>
       <Drawing size={size} color={colors[color]} />
     </View>
   );
-}
+});

@@ -1,3 +1,4 @@
+import mapValues from 'lodash/mapValues';
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
 
@@ -38,9 +39,10 @@ export function Text({
       {...props}
       style={[
         styles.text,
-        typography[variant],
-        { color: colors[color], textAlign: align },
-        weight && { fontFamily: fonts[weight] },
+        variantStyles[variant],
+        colorStyles[color],
+        align && styles[align],
+        weight && weightStyles[weight],
         figures && styles.figures,
         style,
       ]}
@@ -50,5 +52,12 @@ export function Text({
 
 const styles = StyleSheet.create({
   text: { flexShrink: 1 },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
   figures: { fontVariant: ['tabular-nums'] },
 });
+
+// Registered styles compile to CSS classes once. Inline ones are converted on every render.
+const variantStyles = StyleSheet.create(typography);
+const colorStyles = StyleSheet.create(mapValues(colors, (color) => ({ color })));
+const weightStyles = StyleSheet.create(mapValues(fonts, (fontFamily) => ({ fontFamily })));

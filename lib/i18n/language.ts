@@ -1,8 +1,8 @@
-import 'intl-pluralrules';
+import '../platform/polyfills';
 
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
-import { initReactI18next, useTranslation } from 'react-i18next';
+import { useSyncExternalStore } from 'react';
 
 import { type Language, languageSchema } from '@domain/language';
 
@@ -18,7 +18,7 @@ const firstLanguage = [settings.defaultLanguage, ...getLocales().map((it) => it.
   .find(Boolean);
 
 export const i18n = createInstance();
-void i18n.use(initReactI18next).init({
+void i18n.init({
   lng: firstLanguage ?? 'en',
   fallbackLng: false,
   resources: {},
@@ -33,9 +33,13 @@ export function currentLanguage(): Language {
   return i18n.language as Language;
 }
 
+function subscribeToLanguage(onChange: () => void): () => void {
+  i18n.on('languageChanged', onChange);
+  return () => i18n.off('languageChanged', onChange);
+}
+
 export function useLanguage(): Language {
-  useTranslation();
-  return currentLanguage();
+  return useSyncExternalStore(subscribeToLanguage, currentLanguage);
 }
 
 export async function restoreLanguage(): Promise<void> {

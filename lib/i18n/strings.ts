@@ -1,6 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
-import { i18n } from './language';
+import { i18n, useLanguage } from './language';
 
 interface Strings {
   [key: string]: string | Strings;
@@ -38,7 +36,8 @@ export function defineStrings<Tree extends Strings>(
     i18n.addResourceBundle(language, namespace, tree);
     if ('errors' in tree) i18n.addResourceBundle(language, 'errors', tree.errors);
   }
+  const translators = { en: i18n.getFixedT('en', namespace), uk: i18n.getFixedT('uk', namespace) };
   return function useStrings() {
-    return useTranslation(namespace).t as Translate<Tree>;
+    return translators[useLanguage()] as Translate<Tree>;
   };
 }

@@ -1,13 +1,25 @@
-import type { ReactNode } from 'react';
+import { lazy, type ReactNode, Suspense } from 'react';
 import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 
 import { Countdown } from '@/components/status';
-import { Card, Columns, CopyFact, Divider, ListCard, Notice, Section, Text } from '@/components/ui';
+import {
+  Card,
+  Columns,
+  CopyFact,
+  Divider,
+  ListCard,
+  Notice,
+  Section,
+  Skeleton,
+  Text,
+} from '@/components/ui';
 import { colors } from '@/lib/theme';
 import { splitActivationCode } from '@domain/esim';
 
 import { useStrings } from '../locales';
+
+const QRCode = lazy(() => import('react-native-qrcode-svg'));
+const QR_CODE_SIZE = 248;
 
 interface ActivationCodeProps {
   code: string;
@@ -22,15 +34,17 @@ export function ActivationCode({ code, secondsLeft, children }: ActivationCodePr
     <Columns shares={[2, 3]}>
       <>
         <Card>
-          <View accessible role="img" aria-label={t('code.picture')} style={styles.picture}>
-            <QRCode
-              value={code}
-              size={248}
-              quietZone={24}
-              color={colors.navy}
-              backgroundColor={colors.card}
-            />
-          </View>
+          <Suspense fallback={<Skeleton height={QR_CODE_SIZE} />}>
+            <View accessible role="img" aria-label={t('code.picture')} style={styles.picture}>
+              <QRCode
+                value={code}
+                size={QR_CODE_SIZE}
+                quietZone={24}
+                color={colors.navy}
+                backgroundColor={colors.card}
+              />
+            </View>
+          </Suspense>
           <Text color="muted" align="center">
             {t('code.scan')}
           </Text>

@@ -12,7 +12,7 @@ import { FilterChips } from '../components/FilterChips';
 import { NoMatch } from '../components/NoMatch';
 import { SearchBox } from '../components/SearchBox';
 import { useStrings } from '../locales';
-import { lineKey, type Results, useTopOnNewView } from '../results';
+import { type Results, useTopOnNewView } from '../results';
 import { setSelected, useSelection } from '../selection';
 import { EVERY_LINE, FILTERS } from '../view';
 import { layOutTable, type TableLayout } from './columns';
@@ -25,6 +25,11 @@ import { useTableKeys } from './use-table-keys';
 
 const HEAD_ID = `${TABLE_ID}-head`;
 const ONE_LINE_OF_TOOLS = 760;
+/** Rows rendered outside the viewport. Each one adds to the latency of a search or a sort. */
+const OVERSCAN_ROW_COUNT = 2;
+
+/** Rows have one height and no state, so keying by index lets a new view update them in place. */
+const getRowKey = (_: Line, index: number): string => String(index);
 
 /** How the table stands to the detail beside it and to other screens. */
 export interface TablePlace {
@@ -145,8 +150,9 @@ export function LineTable({
           data={matches}
           extraData={renderRow}
           renderItem={renderRow}
-          keyExtractor={lineKey}
+          keyExtractor={getRowKey}
           estimatedItemSize={layout.rowHeight}
+          drawDistance={layout.rowHeight * OVERSCAN_ROW_COUNT}
           getFixedItemSize={rowHeight}
           style={styles.rows}
         />
