@@ -69,6 +69,7 @@ test('the IBAN for a top-up is copied to the clipboard @phone', async ({ page, c
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await openAccount(page);
 
+  await button(page, 'Top-up and account details').click();
   await button(page, 'Top-up details').click();
   await button(page, 'Copy: IBAN').click();
 

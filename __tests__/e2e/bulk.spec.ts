@@ -18,7 +18,7 @@ test('a bulk change is previewed, followed line by line, and its failures are re
   await openAs(page, company.email, ALL_SELECTED);
   await button(bar(page), 'Tariff').click();
   await chooseTariff(page, 'Business Pro');
-  await expect(sheet(page)).toContainText('4 numbers will change');
+  await expect(sheet(page)).toContainText('Applies to 4 numbers');
   await expect(sheet(page)).toContainText('+600.00 UAH');
   await sheet(page)
     .getByRole('button', { name: '1 number skipped The number is suspended' })
@@ -29,7 +29,7 @@ test('a bulk change is previewed, followed line by line, and its failures are re
   await refeedLine(company.lines[0], { tariffId: 'pro' });
   await button(sheet(page), 'Confirm').click();
   await expect(sheet(page).getByRole('alert')).toContainText('The price has changed');
-  await expect(sheet(page)).toContainText('3 numbers will change');
+  await expect(sheet(page)).toContainText('Applies to 3 numbers');
   await expect(sheet(page)).toContainText('+450.00 UAH');
   await finish(page);
   await expect(batch).toContainText('0 of 3 done3 numbers are waiting for the operator');
@@ -45,7 +45,7 @@ test('a bulk change is previewed, followed line by line, and its failures are re
   await expectFinished(page, 'batch');
 
   await button(batch, 'Retry failed').click();
-  await expect(sheet(page)).toContainText('2 numbers will changeMonthly difference+300.00 UAH');
+  await expect(sheet(page)).toContainText('Applies to 2 numbersMonthly difference+300.00 UAH');
   await finish(page);
   expect(await settlePending(company)).toHaveLength(2);
   await expect(batch).toContainText('2 of 2 done');
@@ -90,7 +90,7 @@ test('bulk editors touch only what was chosen, and rest while offline @desktop',
     await choose('When busy', 'Turn on');
     await sheet(page).getByLabel('When busy, forward to').fill(company.lines[1].msisdn.slice(3));
   });
-  await change('Limit', '2 numbers will change1 number skipped', () =>
+  await change('Limit', 'Applies to 2 numbers1 number skipped', () =>
     sheet(page).getByLabel('Monthly limit').fill('500'),
   );
   await change('Resume', '2 numbers skippedThe number is already active');

@@ -30,7 +30,7 @@ test('acceptance 9: a number reserved 16 minutes ago is no longer reserved', asy
 
   await button(page, 'Reserve again').click();
   await expect(page.getByRole('timer')).toBeVisible();
-  await button(page, 'Let it go').click();
+  await button(page, 'Cancel reservation').click();
   await expect(page.getByLabel('Digit pattern')).toBeVisible();
 });
 

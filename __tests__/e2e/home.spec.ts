@@ -28,7 +28,7 @@ test('all unused lines are suspended from Home', async ({ page }) => {
   await expectLines(page, ['Spare 1', 'Spare 2']);
   await button(page.getByRole('toolbar'), 'Suspend').click();
   await button(sheet(page), 'Continue').click();
-  await expect(sheet(page)).toContainText('2 numbers will change');
+  await expect(sheet(page)).toContainText('Applies to 2 numbers');
   await finish(page);
   await settlePending(company);
   await expect(shown(page, '2 of 2 done')).toBeVisible();

@@ -101,7 +101,7 @@ test('40 new hires get a name, cost centre, tariff and block in one import and t
     await button(page.getByRole('toolbar'), editor).click();
     await choose.click();
     await button(page, 'Continue').click();
-    await expect(shown(page, '40 numbers will change')).toBeVisible();
+    await expect(shown(page, 'Applies to 40 numbers')).toBeVisible();
     await button(page, 'Confirm').click();
     await expect(shown(page, '0 of 40 done')).toBeVisible();
     await settlePending(company);

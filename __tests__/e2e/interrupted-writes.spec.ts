@@ -88,6 +88,7 @@ test.describe('after a lost request and a lost response @phone', () => {
   test('a low-balance threshold is saved once', async ({ page }) => {
     const { company } = await managedCompany({ accounts: [{ openingBalance: 100_000 }] });
     await openAs(page, company.email, `/accounts/${company.accounts[0].id}`);
+    await button(page, 'Top-up and account details').click();
     await page.getByRole('button', { name: 'Low-balance warning' }).click();
     await page.getByLabel('Warn below, UAH').fill('250');
 

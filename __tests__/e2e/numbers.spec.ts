@@ -120,7 +120,7 @@ test('1,001 lines are listed, counted, pasted, selected and changed', async ({ p
   await page.getByRole('checkbox', { name: 'Select all 1,001' }).click();
   await button(bar(page), 'Tariff').click();
   await chooseTariff(page, 'Business Pro');
-  await expect(sheet(page)).toContainText('1,001 numbers will change');
+  await expect(sheet(page)).toContainText('Applies to 1,001 numbers');
   await finish(page);
   expect(await settlePending(company)).toHaveLength(1001);
 });

@@ -57,7 +57,7 @@ test('several numbers are blocked at once, and the failures are retried', async 
     within(await screen.findByLabelText('Roaming')).getByRole('radio', { name: 'Block' }),
   );
   await press('Continue');
-  await expectText('2 numbers will change');
+  await expectText('Applies to 2 numbers');
   await expectText('It is already set this way');
   await press('Confirm');
   await expectText('0 of 2 done');

@@ -18,6 +18,7 @@ test('a low-balance threshold is saved', async () => {
   const { company } = await createSpendingCompany();
   await launch(`/accounts/${company.accounts[0].id}`, company.email);
 
+  await press('Top-up and account details');
   await press(/^Low-balance warning/);
   await fill('Warn below, UAH', '250,50');
   await press('Save');
@@ -32,7 +33,7 @@ test('all unused lines are suspended from Home', async () => {
   await press(/^2 numbers unused/, 'link');
   await press('Suspend');
   await press('Continue');
-  await expectText('2 numbers will change');
+  await expectText('Applies to 2 numbers');
   await press('Confirm');
   await expectText('0 of 2 done');
 

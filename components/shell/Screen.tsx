@@ -12,6 +12,8 @@ import { OfflineBanner } from './OfflineBanner';
 import { type HeaderProps, PageHeading, TopBar } from './TopBar';
 
 interface ScreenProps extends HeaderProps {
+  /** A section with no tab. On a phone it has a Back button, which falls back to More. */
+  inMoreMenu?: boolean;
   /** The main action, pinned at the bottom. */
   footer?: ReactNode;
   /** Off for content that scrolls by itself, such as a virtual list. */
@@ -29,6 +31,7 @@ export function usePullToRefresh(): { refreshing: boolean; onRefresh: () => void
 
 /** A page of the signed-in app: a top bar on a phone, a heading when wide. */
 export function Screen({
+  inMoreMenu,
   footer,
   scroll = true,
   width = 'page',
@@ -55,7 +58,7 @@ export function Screen({
       behavior="padding"
       style={[styles.screen, wide && { borderTopWidth: insets.top }]}
     >
-      {!wide && <TopBar {...header} />}
+      {!wide && <TopBar back={inMoreMenu ? '/more' : undefined} {...header} />}
       <OfflineBanner />
       {wide && (
         <View style={[bounds, styles.heading]}>

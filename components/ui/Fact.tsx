@@ -5,7 +5,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useCommonStrings } from '@/lib/i18n';
-import { space } from '@/lib/theme';
+import { space, type TextVariant } from '@/lib/theme';
 
 import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
@@ -28,9 +28,15 @@ interface CopyFactProps {
   value: string;
   /** What goes to the clipboard, where that differs from what is shown. */
   copy?: string;
+  variant?: TextVariant;
 }
 
-export function CopyFact({ name, value, copy = value }: CopyFactProps): ReactNode {
+export function CopyFact({
+  name,
+  value,
+  copy = value,
+  variant = 'strong',
+}: CopyFactProps): ReactNode {
   const t = useCommonStrings();
   const [copied, setCopied] = useState(false);
   useEffect(() => {
@@ -45,7 +51,7 @@ export function CopyFact({ name, value, copy = value }: CopyFactProps): ReactNod
         <Text variant="caption" color={copied ? 'success' : 'muted'} aria-live="polite">
           {copied ? t('copied') : name}
         </Text>
-        <Text variant="strong" selectable>
+        <Text variant={variant} selectable>
           {value}
         </Text>
       </Column>

@@ -46,7 +46,7 @@ export const useStrings = defineStrings('backOffice', {
     title: 'Черга',
     tabs: {
       requests: 'Заявки',
-      changes: 'Зміни номерів',
+      changes: 'Операції',
       documents: 'Документи',
       reports: 'Звіти',
     },

@@ -23,7 +23,7 @@ export const useStrings = defineStrings('golden', {
       timeLeft: 'Reserved for you',
       over: 'The 15 minutes are over, and anyone may now take this number.',
       renew: 'Reserve again',
-      release: 'Let it go',
+      release: 'Cancel reservation',
       effect:
         '{{number}} stops working once the operator confirms. The SIM, tariff, services and history stay.',
       forwarders_one: '{{count, number}} number forwards calls to the old one',

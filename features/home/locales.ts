@@ -73,7 +73,7 @@ export const useStrings = defineStrings('home', {
       calm: 'Усе гаразд',
       calmHint: 'Немає боргів, перевищених лімітів, затриманих змін чи номерів без ужитку',
       account: 'Рахунок {{number}}',
-      debt: 'Борг: {{amount}}',
+      debt: 'Баланс відʼємний: {{amount}}',
       low: 'Низький баланс: {{amount}}',
       accounts_one: '{{count, number}} рахунок слід поповнити',
       accounts_few: '{{count, number}} рахунки слід поповнити',

@@ -27,7 +27,7 @@ const OTHER_NAMES: Record<Field, string> = {
   msisdn: `phone number, mobile number, msisdn, mobile, mobile phone, phone, telephone, tel,
     номер телефону, мобільний номер, мобільний, мобільний телефон, телефон, тел`,
   label: `full name, employee name, employee, user, subscriber, holder, name,
-    ПІБ, співробітник, працівник, користувач, абонент, імʼя, назва`,
+    ПІБ, співробітник, працівник, користувач, підпис, імʼя, назва`,
   costCentre: 'cost center, department, division, підрозділ, відділ, департамент',
   monthlyLimit: 'monthly limit, spending limit, місячний ліміт, ліміт на місяць, ліміт витрат',
 };

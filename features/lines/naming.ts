@@ -7,5 +7,6 @@ export const lineName = (line: Named): string => line.label ?? formatPhone(line.
 
 /** "Olena Kovalenko · +380 50 214 08 31" */
 export function lineFullName(line: Named): string {
-  return [line.label, formatPhone(line.msisdn)].filter(Boolean).join(' · ');
+  const nonBreakingNumber = formatPhone(line.msisdn).replaceAll(' ', '\u00A0');
+  return [line.label, nonBreakingNumber].filter(Boolean).join(' · ');
 }

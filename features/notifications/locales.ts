@@ -9,7 +9,7 @@ export const useStrings = defineStrings('notifications', {
       title: 'No notifications yet',
       hint: 'Finished changes, limit warnings, reports and replies will appear here.',
     },
-    switchesLead: 'What is on reaches you in the app and by e-mail.',
+    switchesLead: 'Notifications that you turn on arrive in the app and by e-mail.',
     categories: {
       changes: 'Finished and failed changes',
       limits: 'Limits and low balance',

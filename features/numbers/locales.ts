@@ -58,6 +58,7 @@ export const useStrings = defineStrings('numbers', {
     empty: {
       title: 'No numbers on this contract',
       hint: 'Numbers appear here as soon as the operator connects them.',
+      action: 'Request numbers',
     },
     noMatch: {
       title: 'No numbers match',
@@ -91,7 +92,7 @@ export const useStrings = defineStrings('numbers', {
     reset: 'Скинути фільтри',
     columns: {
       number: 'Номер',
-      label: 'Підпис',
+      label: 'Абонент',
       costCentre: 'Центр витрат',
       tariff: 'Тариф',
       account: 'Рахунок',
@@ -129,6 +130,7 @@ export const useStrings = defineStrings('numbers', {
     empty: {
       title: 'У цьому договорі немає номерів',
       hint: 'Номери зʼявляться тут, щойно оператор їх підключить.',
+      action: 'Замовити номери',
     },
     noMatch: {
       title: 'Таких номерів немає',

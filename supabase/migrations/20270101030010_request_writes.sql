@@ -150,7 +150,9 @@ begin
 
   perform private.notify(
     v_company, 'requests', 'requestUpdate',
-    jsonb_build_object('type', r.type, 'status', v_status, 'comment', nullif(v_text, '')),
+    jsonb_build_object(
+      'number', r.number, 'type', r.type, 'status', v_status, 'comment', nullif(v_text, '')
+    ),
     '/requests/' || v_id
   );
   return private.remember(p_manager_id, p_key, p_request, jsonb_build_object('id', v_id));

@@ -1,13 +1,15 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import FileChartColumn from 'lucide-react-native/icons/file-chart-column';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { type ReactNode, useState } from 'react';
 
-import { CopyFact, Divided, ListCard, ListRow, Sheet, Text } from '@/components/ui';
+import { CopyFact, Divided, Icon, ListCard, ListRow, Sheet, Text } from '@/components/ui';
 import { useFormat } from '@/lib/i18n';
+import { useLayout } from '@/lib/layout';
 import { type Account, bankDetailsSchema } from '@domain/account';
 
 import { useStrings } from '../locales';
@@ -17,9 +19,26 @@ import { ThresholdSheet } from './ThresholdSheet';
 export function AccountTerms({ account }: { account: Account }): ReactNode {
   const t = useStrings();
   const format = useFormat();
+  const { wide } = useLayout();
+  const [isExpanded, setIsExpanded] = useState(false);
   const [sheet, setSheet] = useState<'threshold' | 'topUp' | null>(null);
   const close = (): void => setSheet(null);
   const { bankDetails, billedThrough, lowBalanceThreshold: threshold } = account;
+
+  // Collapsed on a phone, so that the transactions start above the fold.
+  if (!wide && !isExpanded) {
+    return (
+      <ListCard>
+        <ListRow
+          icon={Landmark}
+          title={t('details')}
+          accessory={<Icon glyph={ChevronDown} size={18} color="accent" />}
+          aria-expanded={false}
+          onPress={() => setIsExpanded(true)}
+        />
+      </ListCard>
+    );
+  }
 
   return (
     <>

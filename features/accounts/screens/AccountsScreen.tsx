@@ -37,7 +37,7 @@ function AccountGrid({ accounts }: { accounts: Account[] }): ReactNode {
   const cards = accounts.map((account) => <AccountCard key={account.id} account={account} />);
   if (!useLayout().wide) return <Column gap="md">{cards}</Column>;
   return (
-    <Columns shares={[4, 7]}>
+    <Columns shares={[5, 7]}>
       <>
         <TotalBalance accounts={accounts} />
         <CompanySpend />
@@ -56,7 +56,12 @@ export function AccountsScreen(): ReactNode {
   const accounts = useAccounts();
   const listed = accounts.data?.length ? accounts.data : undefined;
   return (
-    <Screen title={t('title')} width="full" hero={listed && <TotalBalance accounts={listed} />}>
+    <Screen
+      inMoreMenu
+      title={t('title')}
+      width="full"
+      hero={listed && <TotalBalance accounts={listed} />}
+    >
       <Loaded from={accounts}>
         {(all) =>
           all.length > 0 ? (

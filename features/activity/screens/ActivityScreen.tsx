@@ -66,7 +66,12 @@ export function ActivityScreen(): ReactNode {
   );
 
   return (
-    <Screen title={t('title')} subtitle={t('subtitle')} actions={<ChangeLogAction {...filter} />}>
+    <Screen
+      inMoreMenu
+      title={t('title')}
+      subtitle={t('subtitle')}
+      actions={<ChangeLogAction {...filter} />}
+    >
       <Filters filter={filter}>
         {narrowed && list.data?.rows.length !== 0 && <Button {...clear} variant="quiet" />}
       </Filters>

@@ -33,6 +33,7 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
     showToast(t('code.resent'));
   });
   const submit = form.handleSubmit(({ code }) => verifying.run(code));
+  const isCodeRefused = verifying.error?.code === 'sign_in_code_refused';
 
   return (
     <NavyScreen
@@ -40,7 +41,7 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
       lead={t('code.lead', { email })}
       footer={
         <>
-          <TaskStatus task={verifying} />
+          {!isCodeRefused && <TaskStatus task={verifying} />}
           <TaskStatus task={resending} />
           <Button variant="accent" label={t('signIn')} busy={verifying.busy} onPress={submit} />
           <Button
@@ -65,6 +66,7 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
         control={form.control}
         name="code"
         label={t('code.label')}
+        error={isCodeRefused ? t('errors.sign_in_code_refused') : undefined}
         icon={KeyRound}
         inputMode="numeric"
         autoComplete="one-time-code"

@@ -58,7 +58,7 @@ export function DocumentFacts({ document }: { document: DocumentSummary }): Reac
           <Fact name={t('signBy')} value={format.date(document.signBy, 'date')} />
         )}
         <Fact name={t('file')} value={`PDF · ${format.bytes(document.file.size)}`} />
-        <CopyFact name={t('hash')} value={document.sha256} />
+        <CopyFact variant="caption" name={t('hash')} value={document.sha256} />
       </Divided>
     </>
   );

@@ -59,6 +59,8 @@ export function SignSheet({ document, onClose }: SignSheetProps): ReactNode {
     );
   }
 
+  const isCodeWrong = confirming.error?.code === 'sign_code_wrong';
+  const attemptsLeft = t('sign.attempts', { count: signing.attemptsLeft });
   const resendLabel =
     resendSeconds > 0
       ? t('sign.resendIn', { time: format.countdown(resendSeconds) })
@@ -69,7 +71,11 @@ export function SignSheet({ document, onClose }: SignSheetProps): ReactNode {
       footer={
         <>
           <TaskStatus task={mailing} />
-          <TaskButton task={confirming} label={t('sign.confirm')} onPress={submit} />
+          <TaskButton
+            task={isCodeWrong ? { ...confirming, error: null } : confirming}
+            label={t('sign.confirm')}
+            onPress={submit}
+          />
           <Button
             small
             variant="quiet"
@@ -90,7 +96,8 @@ export function SignSheet({ document, onClose }: SignSheetProps): ReactNode {
         inputMode="numeric"
         autoComplete="one-time-code"
         icon={KeyRound}
-        hint={t('sign.attempts', { count: signing.attemptsLeft })}
+        hint={attemptsLeft}
+        error={isCodeWrong ? `${t('errors.sign_code_wrong')} ${attemptsLeft}.` : undefined}
         onSubmitEditing={submit}
       />
       <Countdown label={t('sign.validFor')} seconds={codeSeconds} />

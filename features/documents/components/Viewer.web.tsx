@@ -22,7 +22,7 @@ function Frame({ pdf }: { pdf: File }): ReactNode {
   const show = useCallback(
     (frame: HTMLIFrameElement) => {
       const url = URL.createObjectURL(pdf);
-      frame.src = `${url}#navpanes=0&view=FitH`;
+      frame.src = `${url}#toolbar=0&navpanes=0&view=FitH`;
       return () => URL.revokeObjectURL(url);
     },
     [pdf],

@@ -23,7 +23,7 @@ export function DocumentsScreen(): ReactNode {
   const states = COMPANY_STATES.filter((state) => lists[state].data?.rows.length);
 
   return (
-    <Screen title={t('title')}>
+    <Screen inMoreMenu title={t('title')}>
       <Loaded from={together(lists)}>
         {(pages) =>
           states.length === 0 ? (

@@ -52,8 +52,6 @@ function HoldTime({ hold, moves }: Omit<HoldStepProps, 'line'>): ReactNode {
     <>
       <Notice tone="warning" icon={TimerOff} text={t('hold.over')} />
       <Button
-        small
-        variant="outline"
         label={t('hold.renew')}
         busy={moves.underWay?.to === 'reserve'}
         disabled={!online}
@@ -70,13 +68,14 @@ export function HoldStep({ line, hold, moves }: HoldStepProps): ReactNode {
   const online = useOnline();
   const { msisdn, oneTimeFee } = hold;
   const shownPrice = { ...FREE, oneTimeFee };
+  const hasExpired = moves.error?.code === 'golden_not_reserved';
   const footer = (
     <>
       {online ? <TaskStatus task={moves} /> : <OfflineNotice />}
       <Button
         label={common('confirm')}
         busy={moves.underWay?.to === 'confirm'}
-        disabled={!online}
+        disabled={!online || hasExpired}
         onPress={() => moves.run({ to: 'confirm', msisdn, shownPrice })}
       />
       <Button
@@ -96,7 +95,9 @@ export function HoldStep({ line, hold, moves }: HoldStepProps): ReactNode {
         <HoldTime hold={hold} moves={moves} />
       </Card>
       <Forwarders to={line} />
-      <Notice tone="warning" text={t('hold.effect', { number: formatPhone(line.msisdn) })} />
+      {!hasExpired && (
+        <Notice tone="warning" text={t('hold.effect', { number: formatPhone(line.msisdn) })} />
+      )}
       <PriceSummary price={shownPrice} />
     </LineStep>
   );

@@ -37,7 +37,6 @@ export function EditSummary({ edit, catalogue, line }: EditSummaryProps): ReactN
   }
 
   function toggleRows(type: 'service' | 'block', toggles: Record<string, boolean>): ReactNode {
-    const onTone = type === 'block' ? 'danger' : 'success';
     return catalogue.services
       .filter((service) => Object.hasOwn(toggles, service.id))
       .map((service) => (
@@ -45,12 +44,7 @@ export function EditSummary({ edit, catalogue, line }: EditSummaryProps): ReactN
           key={service.id}
           title={format.pick(service.name)}
           subtitle={(type === 'service' || service.fee > 0) && fee(service)}
-          value={
-            <Badge
-              label={t(`${type}.${toggles[service.id] ? 'on' : 'off'}`)}
-              tone={toggles[service.id] ? onTone : 'neutral'}
-            />
-          }
+          value={t(`${type}.${toggles[service.id] ? 'on' : 'off'}`)}
         />
       ));
   }

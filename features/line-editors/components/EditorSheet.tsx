@@ -64,7 +64,7 @@ export function EditorSheet({
 
   return (
     <Sheet
-      title={editorName(kind)}
+      title={proposal ? t(`questions.${kind}`) : editorName(kind)}
       subtitle={line ? lineFullName(line) : common('numbers', { count: lineIds.length })}
       dirty={dirty}
       onClose={onClose}

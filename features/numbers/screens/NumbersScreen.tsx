@@ -17,7 +17,13 @@ import { PastedNotice } from '../components/PastedNotice';
 import { SyncNotice } from '../components/SyncNotice';
 import { useStrings } from '../locales';
 import { lineKey, type Results } from '../results';
-import { clearSelection, countSelected, selectOnly, useSelectedIds, useSelection } from '../selection';
+import {
+  clearSelection,
+  countSelected,
+  selectOnly,
+  useSelectedIds,
+  useSelection,
+} from '../selection';
 import { LineTable, type TablePlace } from '../table/LineTable';
 import { useRoom } from '../table/use-room';
 import { type Contract, useMatches, useNames } from '../use-matches';
@@ -76,7 +82,20 @@ export function NumbersScreen({ address, table }: NumbersScreenProps): ReactNode
 
   function lines(contract: Contract): ReactNode {
     if (contract.book.complete && contract.book.all.length === 0) {
-      return <EmptyState icon={Smartphone} title={t('empty.title')} hint={t('empty.hint')} />;
+      return (
+        <EmptyState
+          icon={Smartphone}
+          title={t('empty.title')}
+          hint={t('empty.hint')}
+          action={
+            <Button
+              small
+              label={t('empty.action')}
+              href="/requests/new?type=accountAction&kind=newLine"
+            />
+          }
+        />
+      );
     }
     const notices = (
       <>

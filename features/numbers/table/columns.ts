@@ -34,9 +34,9 @@ const wishes = (language: Language): Wish[] => [
   { key: 'number', width: 140, share: 1 },
   { key: 'status', width: STATUS_WIDTHS[language], share: 0 },
   { key: 'spend', width: SPEND_WIDTHS[language], share: 0 },
-  { key: 'label', width: 148, share: 6 },
-  { key: 'tariff', width: 116, share: 2 },
-  { key: 'costCentre', width: 100, share: 2 },
+  { key: 'label', width: 148, share: 3 },
+  { key: 'tariff', width: 116, share: 6 },
+  { key: 'costCentre', width: 100, share: 1 },
   { key: 'account', width: 100, share: 1 },
   { key: 'lastUsed', width: 104, share: 1 },
 ];

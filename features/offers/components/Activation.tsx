@@ -15,6 +15,7 @@ import type { ChangePreview } from '@domain/change';
 import { useStrings } from '../locales';
 import { LineSelector } from './LineSelector';
 import { OfferConditions } from './OfferConditions';
+import { OfferPrice } from './OfferPrice';
 import type { OfferProps } from './OfferPrice';
 
 interface ActivationProps extends OfferProps, Pick<ChangePreview, 'skipped'> {
@@ -86,6 +87,7 @@ export function Activation({ offer, catalogue, book, skipped }: ActivationProps)
         catalogue={catalogue}
         renderReach={(proposal) => (
           <>
+            <OfferPrice offer={offer} catalogue={catalogue} />
             <OfferConditions offer={offer} catalogue={catalogue} />
             <Reach proposal={proposal} />
           </>

@@ -73,7 +73,7 @@ export function OffersScreen(): ReactNode {
   const t = useStrings();
   const loadable = together({ offers: useOffers(), catalogue: useCatalogue() });
   return (
-    <Screen title={t('title')}>
+    <Screen inMoreMenu title={t('title')}>
       <Loaded from={loadable} skeleton={skeleton}>
         {(data) => <OfferList {...data} />}
       </Loaded>

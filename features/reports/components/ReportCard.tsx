@@ -32,5 +32,5 @@ const styles = StyleSheet.create({
   },
   selected: { borderColor: colors.navy },
   heading: { flexGrow: 8, flexShrink: 1, flexBasis: 320 },
-  outcome: { flexGrow: 1, flexShrink: 1, flexBasis: 280 },
+  outcome: { flexGrow: 1, flexShrink: 1, flexBasis: 320 },
 });

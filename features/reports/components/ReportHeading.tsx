@@ -29,17 +29,22 @@ export function ReportHeading({ report, origin }: ReportHeadingProps): ReactNode
   const t = useStrings();
   const format = useFormat();
   const state = isCancelled(report) ? 'cancelled' : report.state;
-  const about = joinFacts(
-    namePeriod(report.period, format.language),
-    nameCoverage(report.coverage, format.language),
-    report.format.toUpperCase(),
-    state === 'ready' && format.bytes(sumBy(report.files, 'size')),
-  );
+  const captions = [
+    joinFacts(
+      namePeriod(report.period, format.language),
+      nameCoverage(report.coverage, format.language),
+    ),
+    joinFacts(
+      report.format.toUpperCase(),
+      state === 'ready' && format.bytes(sumBy(report.files, 'size')),
+      origin !== undefined && joinFacts(origin, format.recent(report.createdAt)),
+    ),
+  ];
   return (
     <TypeHeading
       type={report.type}
       title={format.pick(REPORT_NAMES[report.type])}
-      captions={origin ? [about, joinFacts(origin, format.recent(report.createdAt))] : [about]}
+      captions={captions}
       badge={<Badge label={t(`states.${state}`)} tone={TONES[state]} />}
     />
   );

@@ -37,9 +37,14 @@ const skeleton = (
   </>
 );
 
-function Total({ name, kind, value, main, language }: Figure & { language: Language }): ReactNode {
+interface TotalProps extends Figure {
+  language: Language;
+  tileCount: number;
+}
+
+function Total({ name, kind, value, main, language, tileCount }: TotalProps): ReactNode {
   return (
-    <Panel accessible style={[styles.total, main && styles.main]}>
+    <Panel accessible style={[styles.total, tileCount > 4 && styles.oneThird, main && styles.main]}>
       <Text variant="caption" color={main ? 'onNavy' : 'navy'}>
         {name}
       </Text>
@@ -91,7 +96,12 @@ function Contents({ request }: { request: ReportRequest }): ReactNode {
         <>
           <Row wrap style={styles.totals}>
             {preview.figures.map((figure) => (
-              <Total key={figure.name} {...figure} language={language} />
+              <Total
+                key={figure.name}
+                {...figure}
+                language={language}
+                tileCount={preview.figures.length}
+              />
             ))}
           </Row>
           {preview.provisional && (
@@ -132,7 +142,8 @@ export function Preview(form: ReportForm): ReactNode {
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
   totals: { alignItems: 'stretch' },
-  total: { flexGrow: 1, minWidth: 116, maxWidth: '100%', rowGap: 2, padding: space.md },
+  total: { flexGrow: 1, flexBasis: 0, minWidth: 140, rowGap: 2, padding: space.md },
+  oneThird: { flexBasis: '30%' },
   main: { backgroundColor: colors.navy },
   agreement: { flexShrink: 1 },
 });

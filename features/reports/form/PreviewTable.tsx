@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Text } from '@/components/ui';
 import { colors, space } from '@/lib/theme';
 import type { Language } from '@domain/language';
-import { formatCell, isNumeric, type ReportPreview } from '@domain/report-table';
+import { type Cell, formatCell, isNumeric, type ReportPreview } from '@domain/report-table';
 
 import { useStrings } from '../locales';
 
@@ -12,6 +12,7 @@ const LETTER_WIDTH = 8.4;
 const FIGURE_WIDTH = 7.4;
 
 const longest = (texts: string[]): number => Math.max(...texts.map((text) => text.length));
+const isNegative = (cell: Cell | undefined): boolean => typeof cell === 'number' && cell < 0;
 const wordsOf = (texts: string[]): string[] => texts.flatMap((text) => text.split(' '));
 
 /** Prose wraps between words, at the width that it has in the file. Figures never wrap. */
@@ -48,12 +49,18 @@ export function PreviewTable({ columns, rows, language }: PreviewTableProps): Re
             </View>
           ))}
         </View>
-        {rows.map((_, row) => (
-          <View key={row} role="row" style={styles.row}>
+        {rows.map((row, rowIndex) => (
+          <View key={rowIndex} role="row" style={styles.row}>
             {laidOut.map(({ cells, align, style }, column) => (
               <View key={column} role="cell" style={style}>
-                <Text variant="caption" align={align} figures={Boolean(align)} numberOfLines={2}>
-                  {cells[row]}
+                <Text
+                  variant="caption"
+                  color={isNegative(row[column]) ? 'danger' : 'text'}
+                  align={align}
+                  figures={Boolean(align)}
+                  numberOfLines={2}
+                >
+                  {cells[rowIndex]}
                 </Text>
               </View>
             ))}

@@ -39,8 +39,9 @@ export function RequestsScreen(): ReactNode {
   const create = <Button small={wide} icon={Plus} label={t('new')} href="/requests/new" />;
   return (
     <Screen
+      inMoreMenu
       title={t('title')}
-      width={wide ? 'full' : 'form'}
+      width="full"
       scroll={!wide}
       actions={wide && create}
       footer={!wide && create}

@@ -38,7 +38,7 @@ export function SettingsScreen(): ReactNode {
   const coordinator = profile.role === 'coordinator' ? profile : null;
 
   return (
-    <Screen title={t('title')}>
+    <Screen inMoreMenu={profile.role === 'coordinator'} title={t('title')}>
       <Columns>
         <>
           <Section title={t('profile')}>

@@ -11,7 +11,7 @@ export function MoreScreen(): ReactNode {
   const linkProps = useLinkProps();
   const sections = useSections().filter((section) => !section.tab);
   return (
-    <Screen title={t('more')} width="form">
+    <Screen title={t('more')}>
       <ListCard>
         {sections.map((section) => (
           <ListRow

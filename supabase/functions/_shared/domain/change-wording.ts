@@ -1,6 +1,7 @@
 import { formatAccountNumber } from './account.ts';
 import { type CatalogueNames, isBlockId, nameIn } from './catalogue.ts';
 import type { OperationState, SuspendReason } from './change.ts';
+import { formatEid } from './esim.ts';
 import {
   type ForwardingCondition,
   forwardingConditionSchema,
@@ -66,7 +67,7 @@ export const FACT_NAMES: Record<PlainFact, Bilingual> = {
   simType: { en: 'SIM type', uk: 'Тип SIM' },
   iccid: { en: 'ICCID', uk: 'ICCID' },
   eid: { en: 'EID', uk: 'EID' },
-  label: { en: 'Label', uk: 'Підпис' },
+  label: { en: 'Label', uk: 'Абонент' },
   costCentre: { en: 'Cost centre', uk: 'Центр витрат' },
   monthlyLimit: { en: 'Limit', uk: 'Ліміт' },
 };
@@ -103,6 +104,7 @@ export function wordChange(
     status: (status) => HELD_STATUS_NAMES[status][language],
     reason: (reason) => SUSPEND_REASON_NAMES[reason][language],
     msisdn: formatPhone,
+    eid: formatEid,
     accountNumber: formatAccountNumber,
     simType: (simType) => SIM_TYPE_NAMES[simType][language],
     monthlyLimit: (limit) => formatMoney(limit, language),

@@ -9,6 +9,7 @@ import { REPORT_NAMES } from './report-wording.ts';
 import { REQUEST_STATUS_NAMES, REQUEST_TYPE_NAMES } from './request.ts';
 
 const WORDS = {
+  numberSign: { en: 'No.', uk: '№' },
   done: { en: 'done', uk: 'виконано' },
   partlyDone: { en: 'partly done', uk: 'виконано частково' },
   failed: { en: 'failed', uk: 'не виконано' },
@@ -100,7 +101,10 @@ export function wordNotice({ kind, details }: Notice, language: Language): Worde
     case 'requestUpdate':
       return {
         title: `${say(kind)}: ${REQUEST_STATUS_NAMES[details.status][language].toLowerCase()}`,
-        lines: present(REQUEST_TYPE_NAMES[details.type][language], details.comment),
+        lines: present(
+          `${REQUEST_TYPE_NAMES[details.type][language]}, ${say('numberSign')} ${details.number}`,
+          details.comment,
+        ),
         tone: 'neutral',
       };
     case 'documentToSign':

@@ -49,6 +49,7 @@ export const noticeSchema = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('requestUpdate'),
     details: z.object({
+      number: z.int(),
       type: requestTypeSchema,
       status: requestStatusSchema,
       comment: z.string().nullable(),

@@ -93,7 +93,7 @@ export const changeLog: Definition = async ({ catalogue, language, query }) => {
     notes: [
       {
         en: 'The log covers changes to numbers. A change that the operator confirms has two entries: its request and its result. Numbers and labels are as at the cut-off.',
-        uk: 'Журнал охоплює зміни номерів. Зміна, яку підтверджує оператор, має два записи: замовлення й результат. Номери й підписи показано на час звіту.',
+        uk: 'Журнал охоплює зміни номерів. Зміна, яку підтверджує оператор, має два записи: замовлення й результат. Номери й абонентів показано на час звіту.',
       },
     ],
   };
