@@ -27,7 +27,7 @@ export interface HeaderProps {
   titleAlign?: 'centre' | 'start' | 'none';
 }
 
-export function goBack(fallback: Href): void {
+function goBack(fallback: Href): void {
   if (router.canGoBack()) router.back();
   else router.replace(fallback);
 }

@@ -1,4 +1,3 @@
-import { waitFor } from '../wait-for';
 import { sql } from './database';
 
 export interface CaughtMail {
@@ -12,13 +11,6 @@ export interface CaughtMail {
 /** What the functions have mailed to these addresses, oldest first. */
 export function mailTo(...addresses: string[]): Promise<CaughtMail[]> {
   return sql<CaughtMail>('select * from dev.mail where "to" = any ($1) order by id', [addresses]);
-}
-
-/** The next mail to `address` once `cause` has run. */
-export async function catchMail(address: string, cause: () => unknown): Promise<CaughtMail> {
-  const { length } = await mailTo(address);
-  await cause();
-  return waitFor(`a mail to ${address}`, async () => (await mailTo(address))[length]);
 }
 
 /** Makes the mail server refuse one address, and returns the way to undo that. */

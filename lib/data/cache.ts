@@ -28,7 +28,7 @@ const succeeds = (writing: Promise<void>): Promise<boolean> =>
   );
 
 /** False if the device would not store it. */
-export function writeStored(key: string, value: unknown): Promise<boolean> {
+function writeStored(key: string, value: unknown): Promise<boolean> {
   return succeeds(AsyncStorage.setItem(key, JSON.stringify(value)));
 }
 

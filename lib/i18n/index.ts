@@ -1,4 +1,4 @@
 export { type Format, useFormat } from './format';
-export { chooseLanguage, currentLanguage, restoreLanguage, useLanguage } from './language';
+export { chooseLanguage, restoreLanguage, useLanguage } from './language';
 export { useCommonStrings } from './locales';
 export { defineStrings } from './strings';

@@ -29,7 +29,7 @@ void i18n.init({
   missingKeyHandler: (_, namespace, key) => console.error(`No translation for ${namespace}:${key}`),
 });
 
-export function currentLanguage(): Language {
+function getLanguage(): Language {
   return i18n.language as Language;
 }
 
@@ -39,7 +39,7 @@ function subscribeToLanguage(onChange: () => void): () => void {
 }
 
 export function useLanguage(): Language {
-  return useSyncExternalStore(subscribeToLanguage, currentLanguage);
+  return useSyncExternalStore(subscribeToLanguage, getLanguage);
 }
 
 export async function restoreLanguage(): Promise<void> {
