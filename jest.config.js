@@ -23,7 +23,7 @@ const inNode = (displayName, options) => ({
       },
     ],
   },
-  transformIgnorePatterns: [],
+  transformIgnorePatterns: ['/node_modules/(?!hucre/)'],
   ...options,
 });
 

@@ -22,12 +22,18 @@ const STEPS = {
   leaks: ['tsx', 'dev/check-bundles.ts'],
 };
 
-const asked = process.argv.slice(2);
-const unknown = asked.find((name) => !(name in STEPS));
-if (unknown) throw new Error(`No step "${unknown}". There are: ${Object.keys(STEPS).join(', ')}.`);
+const DEFAULT_STEPS = ['jest', 'browser'];
+
+const stepNames = process.argv.length > 2 ? process.argv.slice(2) : DEFAULT_STEPS;
+const unknownStep = stepNames.find((name) => !(name in STEPS));
+if (unknownStep) {
+  throw new Error(
+    `Unknown step "${unknownStep}". Expected one of: ${Object.keys(STEPS).join(', ')}.`,
+  );
+}
 
 for (const [name, command] of Object.entries(STEPS)) {
-  if (asked.length > 0 && !asked.includes(name)) continue;
+  if (!stepNames.includes(name)) continue;
   const { status } = spawnSync('npx', command, {
     stdio: 'inherit',
     // A deployer's .env holds a secret too, so the bundles are made with secrets in reach.

@@ -37,7 +37,7 @@ function AccountGrid({ accounts }: { accounts: Account[] }): ReactNode {
   const cards = accounts.map((account) => <AccountCard key={account.id} account={account} />);
   if (!useLayout().wide) return <Column gap="md">{cards}</Column>;
   return (
-    <Columns shares={[5, 7]}>
+    <Columns shares={[5, 8]}>
       <>
         <TotalBalance accounts={accounts} />
         <CompanySpend />

@@ -140,7 +140,7 @@ const styles = StyleSheet.create({
     // Or a shift-click would select the text between two rows.
     userSelect: 'none',
   },
-  selected: { backgroundColor: colors.selected },
+  selected: { backgroundColor: colors.tint },
   ringed: { boxShadow: `inset 0 0 0 2px ${colors.navy}` },
   tick: { flex: 1, width: TICK_WIDTH, alignItems: 'center', justifyContent: 'center' },
   open: { boxShadow: `inset 4px 0 0 ${colors.accent}` },

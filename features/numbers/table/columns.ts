@@ -37,8 +37,8 @@ const wishes = (language: Language): Wish[] => [
   { key: 'label', width: 148, share: 3 },
   { key: 'tariff', width: 116, share: 6 },
   { key: 'costCentre', width: 100, share: 1 },
-  { key: 'account', width: 100, share: 1 },
-  { key: 'lastUsed', width: 104, share: 1 },
+  { key: 'account', width: 100, share: 0 },
+  { key: 'lastUsed', width: 104, share: 0 },
 ];
 
 /** The columns that fit a table of this width, with their widths. */
