@@ -216,7 +216,7 @@ test('a long workbook comes in parts that split between lines', async () => {
 });
 
 test('a PDF part that fills up on a table’s last row still has that table’s total', async () => {
-  // A part is full at nine rows, read two at a time: the summary's two, then these eight.
+  // At this pace a part ends after ten rows, read two at a time: the summary's two, then these eight.
   const company = await companyWithBooks({ lines: 3 }, ({ accounts, lines }) => [
     ...range(8).map(() => charge(accounts[0], 255, { postedAt: '2026-03-09T10:00:00Z' })),
     charge(lines[0], 510, { postedAt: '2026-03-09T10:00:00Z', category: 'calls' }),

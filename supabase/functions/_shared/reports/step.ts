@@ -1,5 +1,8 @@
+import { setTimeout } from 'node:timers/promises';
+
 import { callDatabase } from '../database.ts';
 import { contentOf } from './content.ts';
+import type { Table } from './definition.ts';
 import { BuildFailure } from './failure.ts';
 import { downloadFile, removeOrphanedFiles, uploadFile } from './folder.ts';
 import { type Place, progressAt, readBatch, START } from './reader.ts';
@@ -33,6 +36,28 @@ const WRITERS: Record<ReportFormat, (setup: WriterSetup) => Promise<Writer>> = {
 export const leaseStep = (reportId: string): Promise<Job | null> =>
   callDatabase('lease_report_step', { p_report_id: reportId });
 
+/** Writes batches from `start` until `writer` is full, and returns where the next step resumes. */
+async function writeBatches(writer: Writer, tables: Table[], start: Place): Promise<Place> {
+  let position = start;
+
+  function readNextBatch(): ReturnType<typeof readBatch> | undefined {
+    const table = tables[position.table];
+    // A table with no rows left is read to its end, so that its total stays with its rows.
+    if (!table || (writer.isFull() && position.rows !== table.rowCount)) return undefined;
+    return readBatch(table, position, writer.batchRows);
+  }
+
+  let result = await readNextBatch();
+  while (result) {
+    const { batch } = result;
+    position = result.place;
+    // The database reads the next batch while this one is written. The timeout lets the request
+    // be sent before writer.add blocks the thread.
+    [result] = await Promise.all([readNextBatch(), setTimeout(1).then(() => writer.add(batch))]);
+  }
+  return position;
+}
+
 async function work({ id, lease, scope, pace, checkpoint }: Job): Promise<object> {
   // Named by the lease, so that a step which has lost its own never overwrites another's work.
   const basePath = `${id}/${lease}`;
@@ -50,15 +75,7 @@ async function work({ id, lease, scope, pace, checkpoint }: Job): Promise<object
     pieces: { put: uploadPiece, get: downloadFile },
   });
 
-  let place = checkpoint?.place ?? START;
-  for (let table; (table = content.tables[place.table]);) {
-    // A table with no rows left is read to its end, so that its total stays with its rows.
-    if (writer.isFull() && place.rows !== table.rowCount) break;
-    const read = await readBatch(table, place, writer.batchRows);
-    writer.add(read.batch);
-    place = read.place;
-  }
-
+  const place = await writeBatches(writer, content.tables, checkpoint?.place ?? START);
   const files = checkpoint?.files ?? [];
   const last = place.table === content.tables.length;
   const progress = progressAt(place, content.tables);

@@ -25,7 +25,7 @@ export interface Writer {
   /** How many rows to hand it at a time. */
   batchRows: number;
   add: (batch: Batch) => void;
-  /** The step has done enough. */
+  /** True stops further reads. The batch that is already read is still added. */
   isFull: () => boolean;
   /** Returns the finished file as consecutive `chunks`, or a `draft` for the next step. */
   close: (part: Part) => Promise<{ chunks: Uint8Array[] } | { draft: unknown }>;

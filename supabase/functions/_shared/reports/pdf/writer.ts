@@ -11,8 +11,8 @@ import type { Writer, WriterSetup } from '../writer.ts';
 
 const BATCH_ROWS = 2000;
 // One step builds one whole part.
-const PART_ROWS = 9000;
-const PART_PAGES = 250;
+const PART_ROWS = 7000;
+const PART_PAGES = 130;
 
 const PAGE_NAMES: Record<Language, (number: number, count: number) => string> = {
   en: (number, count) => `Page ${number} of ${count}`,

@@ -11,8 +11,8 @@ import { sumOf } from '../scope.ts';
 import type { Writer, WriterSetup } from '../writer.ts';
 
 const BATCH_ROWS = 5000;
-/** A step's work is measured in XML, since rows differ in length. This is about 25,000 charges. */
-const STEP_BYTES = 18_000_000;
+/** A step's work is measured in XML, since rows differ in length. This is about 20,000 charges. */
+const STEP_BYTES = 14_000_000;
 const STEP_MS = 10_000;
 const PART_ROWS = 500_000;
 /** The step that assembles a part holds all of it in memory. */
