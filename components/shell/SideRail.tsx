@@ -1,5 +1,5 @@
 import { useValue } from '@legendapp/state/react';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,7 +8,7 @@ import { useCommonStrings, useFormat } from '@/lib/i18n';
 import { colors, radius, sizes, space } from '@/lib/theme';
 
 import { Column, CountBadge, Icon, Row, Text, Touchable } from '../ui';
-import { type Destination, useLinkProps } from './destination';
+import { type Destination, type LinkProps, useLinkProps } from './destination';
 import { Logo } from './Logo';
 import { NavyGround } from './NavyGround';
 
@@ -29,6 +29,33 @@ function Freshness(): ReactNode {
   );
 }
 
+type RailLinkProps = Omit<Destination, 'href'> & LinkProps;
+
+// Memoized, because the rail renders on every change of the query string, such as a search.
+const RailLink = memo(function RailLink({
+  label,
+  icon,
+  current,
+  unread,
+  ...linkProps
+}: RailLinkProps): ReactNode {
+  return (
+    <Touchable
+      {...linkProps}
+      feedback={current ? 'fade' : 'glow'}
+      style={[styles.link, current && styles.current]}
+    >
+      <Icon glyph={icon} color="onNavy" />
+      <Column grow>
+        <Text weight={current ? 'bold' : 'medium'} color="onNavy">
+          {label}
+        </Text>
+      </Column>
+      <CountBadge count={unread} />
+    </Touchable>
+  );
+});
+
 interface SideRailProps {
   destinations: Destination[];
   /** Whose workspace this is. */
@@ -37,7 +64,7 @@ interface SideRailProps {
 
 export function SideRail({ destinations, owner }: SideRailProps): ReactNode {
   const t = useCommonStrings();
-  const linkProps = useLinkProps();
+  const getLinkProps = useLinkProps();
   const insets = useSafeAreaInsets();
   return (
     <NavyGround
@@ -52,25 +79,9 @@ export function SideRail({ destinations, owner }: SideRailProps): ReactNode {
         </Text>
       </Row>
       <ScrollView contentContainerStyle={styles.links}>
-        {destinations.map((destination) => {
-          const { label, icon, current, unread } = destination;
-          return (
-            <Touchable
-              key={label}
-              {...linkProps(destination)}
-              feedback={current ? 'fade' : 'glow'}
-              style={[styles.link, current && styles.current]}
-            >
-              <Icon glyph={icon} color="onNavy" />
-              <Column grow>
-                <Text weight={current ? 'bold' : 'medium'} color="onNavy">
-                  {label}
-                </Text>
-              </Column>
-              <CountBadge count={unread} />
-            </Touchable>
-          );
-        })}
+        {destinations.map((destination) => (
+          <RailLink key={destination.href} {...destination} {...getLinkProps(destination)} />
+        ))}
       </ScrollView>
       <Column style={styles.block}>
         <Text variant="strong" color="onNavy" numberOfLines={3}>

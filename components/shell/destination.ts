@@ -13,7 +13,7 @@ export interface Destination {
   unread?: number;
 }
 
-interface LinkProps {
+export interface LinkProps {
   href: Href;
   dismissTo: boolean;
   'aria-label': string;

@@ -26,7 +26,7 @@ import { useTableKeys } from './use-table-keys';
 const HEAD_ID = `${TABLE_ID}-head`;
 const ONE_LINE_OF_TOOLS = 760;
 /** Rows rendered outside the viewport. Each one adds to the latency of a search or a sort. */
-const OVERSCAN_ROW_COUNT = 2;
+const OVERSCAN_ROW_COUNT = 1;
 
 /** Rows have one height and no state, so keying by index lets a new view update them in place. */
 const getRowKey = (_: Line, index: number): string => String(index);

@@ -2,70 +2,21 @@ import { memo, type ReactNode } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 
 import { CheckMark } from '@/components/form';
-import { Column, Row, Text, Touchable } from '@/components/ui';
-import { lineFullName, lineName, StatusBadge } from '@/features/lines';
-import { type Format, useFormat } from '@/lib/i18n';
-import { colors, space } from '@/lib/theme';
+import { Touchable } from '@/components/ui';
+import { lineFullName } from '@/features/lines';
+import { useFormat } from '@/lib/i18n';
+import { colors } from '@/lib/theme';
 import type { Line } from '@domain/line';
-import { formatPhone } from '@domain/phone';
 
-import { PendingMark, Spend } from '../components/LineMarks';
 import { useStrings } from '../locales';
 import type { Names } from '../sort';
-import type { SortKey } from '../view';
+import { renderCell } from './cells';
 import { type TableLayout, TICK_WIDTH } from './columns';
 
 export const rowId = (lineId: string): string => `line-${lineId}`;
 
 const withShift = ({ nativeEvent }: GestureResponderEvent): boolean =>
   'shiftKey' in nativeEvent && nativeEvent.shiftKey === true;
-
-const plain = (text: string | null): ReactNode => (
-  <Text color="muted" numberOfLines={1}>
-    {text ?? '—'}
-  </Text>
-);
-
-const CELLS: Record<SortKey, (line: Line, names: Names, format: Format) => ReactNode> = {
-  number: (line) => <Text numberOfLines={1}>{formatPhone(line.msisdn)}</Text>,
-  label: (line) => (
-    <>
-      <Text
-        variant={line.label ? 'strong' : 'body'}
-        color={line.label ? 'text' : 'muted'}
-        numberOfLines={1}
-      >
-        {line.label ?? '—'}
-      </Text>
-      <PendingMark line={line} />
-    </>
-  ),
-  costCentre: (line) => plain(line.costCentre),
-  tariff: (line, names) => plain(names.tariff(line.tariffId)),
-  account: (line, names) => plain(names.account(line.accountId)),
-  lastUsed: ({ lastUsedAt }, _, format) =>
-    plain(lastUsedAt === null ? null : format.date(lastUsedAt, 'numericDate')),
-  status: (line) => <StatusBadge status={line.status} />,
-  spend: (line) => <Spend bare line={line} />,
-};
-
-function LabelOverNumber({ line }: { line: Line }): ReactNode {
-  return (
-    <Column grow>
-      <Row gap="xs">
-        <Text variant="strong" numberOfLines={1}>
-          {lineName(line)}
-        </Text>
-        <PendingMark line={line} />
-      </Row>
-      {line.label !== null && (
-        <Text variant="caption" color="muted" numberOfLines={1}>
-          {formatPhone(line.msisdn)}
-        </Text>
-      )}
-    </Column>
-  );
-}
 
 interface TableRowProps {
   line: Line;
@@ -115,19 +66,9 @@ export const TableRow = memo(function TableRow(props: TableRowProps): ReactNode 
           <CheckMark checked={selected} />
         </Touchable>
       </View>
-      {layout.columns.map(({ key, width }) => (
-        <View
-          key={key}
-          role="cell"
-          style={[styles.cell, key === 'spend' && styles.last, { width }]}
-        >
-          {key === 'number' && layout.stacked ? (
-            <LabelOverNumber line={line} />
-          ) : (
-            CELLS[key](line, names, format)
-          )}
-        </View>
-      ))}
+      {layout.columns.map((column) =>
+        renderCell(column, { line, names, format, stacked: layout.stacked }),
+      )}
     </Touchable>
   );
 });
@@ -144,6 +85,4 @@ const styles = StyleSheet.create({
   ringed: { boxShadow: `inset 0 0 0 2px ${colors.navy}` },
   tick: { flex: 1, width: TICK_WIDTH, alignItems: 'center', justifyContent: 'center' },
   open: { boxShadow: `inset 4px 0 0 ${colors.accent}` },
-  cell: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingRight: space.sm },
-  last: { justifyContent: 'flex-end', paddingRight: 0 },
 });
