@@ -4,6 +4,7 @@ import { filesUnder, fingerprint } from '../fingerprint';
 import { PORTS } from '../ports';
 import { waitFor } from '../wait-for';
 import { sql } from './database';
+import { operator } from './operator';
 import { LOCAL_SECRETS, localProject, supabaseCommand } from './project';
 
 const SECRETS_FILE = 'supabase/functions/.env';
@@ -31,10 +32,12 @@ function writeFunctionSecrets(smtpPort: number): void {
   writeFileSync(SECRETS_FILE, [SECRETS_HEADER, ...lines, ''].join('\n'));
 }
 
-// `supabase status` succeeds while the API is down, so ask a function.
+// `supabase status` succeeds while the API is down, so call a function that queries the database.
+// The emulator runs its GRANTs on the first query, and concurrent first queries conflict.
 async function isServing(): Promise<boolean> {
   try {
-    return (await fetch(`${localProject().url}/functions/v1/operator`)).status === 401;
+    await operator('listOperations', { limit: 1 });
+    return true;
   } catch {
     return false;
   }
