@@ -5,7 +5,7 @@ import { requireCaller } from '../_shared/http/caller.ts';
 import { serve } from '../_shared/http/serve.ts';
 import { readWrite } from '../_shared/http/write.ts';
 import { startStep } from '../_shared/reports/dispatch.ts';
-import { removeOrphanedFiles } from '../_shared/reports/folder.ts';
+import { removeOrphanedFiles } from '../_shared/reports/storage.ts';
 
 serve(async (request) => {
   const caller = await requireCaller(request, 'coordinator', 'manager');

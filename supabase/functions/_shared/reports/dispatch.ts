@@ -1,7 +1,7 @@
 import { callDatabase, serviceClient } from '../database.ts';
 import { isRefusal } from '../domain/refusal.ts';
 import { requiredSetting } from '../settings.ts';
-import { removeOrphanedFiles } from './folder.ts';
+import { removeOrphanedFiles } from './storage.ts';
 
 // Not the project's secret key: that is no JWT, and belongs only in the apikey header.
 export const BUILDER_SECRET = 'TICK_SECRET';

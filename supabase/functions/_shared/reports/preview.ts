@@ -18,7 +18,7 @@ export async function previewOf(scope: Scope): Promise<ReportPreview> {
   let read = await readBatch(content.previewed, START, CHECKED_ROWS);
   const { rows } = read.batch;
   while (rows.length < SHOWN_ROWS && !read.batch.last) {
-    read = await readBatch(content.previewed, read.place, CHECKED_ROWS);
+    read = await readBatch(content.previewed, read.position, CHECKED_ROWS);
     rows.push(...read.batch.rows);
   }
 

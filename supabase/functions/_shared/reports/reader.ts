@@ -4,7 +4,7 @@ import { sumOf } from './scope.ts';
 import type { Cell } from '../domain/report-table.ts';
 
 /** How far a report has been read. It survives JSON. */
-export interface Place {
+export interface ReadPosition {
   table: number;
   cursor: unknown;
   /** Rows of the tables before this one. */
@@ -14,7 +14,7 @@ export interface Place {
   sums: number[];
 }
 
-export const START: Place = { table: 0, cursor: null, rowsBefore: 0, rows: 0, sums: [] };
+export const START: ReadPosition = { table: 0, cursor: null, rowsBefore: 0, rows: 0, sums: [] };
 
 export interface Batch {
   table: Table;
@@ -23,7 +23,7 @@ export interface Batch {
   last: boolean;
 }
 
-function checkTotals(table: Table, { rows, sums }: Place): void {
+function checkTotals(table: Table, { rows, sums }: ReadPosition): void {
   const found = [rows, ...sums];
   const expected = [
     table.estimated ? rows : table.rowCount,
@@ -37,26 +37,29 @@ function checkTotals(table: Table, { rows, sums }: Place): void {
 /** Reads on from `from` in its table, and holds the table to its totals on reaching its end. */
 export async function readBatch(
   table: Table,
-  from: Place,
+  from: ReadPosition,
   limit: number,
-): Promise<{ batch: Batch; place: Place }> {
+): Promise<{ batch: Batch; position: ReadPosition }> {
   const { rows, next } = await table.read(from.cursor, limit);
   const sums = table.columns.map(({ total }, index) =>
     total === undefined ? 0 : (from.sums[index] ?? 0) + sumOf(rows, (row) => Number(row[index])),
   );
-  const place = { ...from, cursor: next, rows: from.rows + rows.length, sums };
-  if (next !== null) return { batch: { table, rows, last: false }, place };
+  const position = { ...from, cursor: next, rows: from.rows + rows.length, sums };
+  if (next !== null) return { batch: { table, rows, last: false }, position };
 
-  checkTotals(table, place);
+  checkTotals(table, position);
   return {
     batch: { table, rows, last: true },
-    place: { ...START, table: from.table + 1, rowsBefore: from.rowsBefore + place.rows },
+    position: { ...START, table: from.table + 1, rowsBefore: from.rowsBefore + position.rows },
   };
 }
 
-export function progressAt(place: Place, tables: Table[]): { rowsDone: number; rowCount: number } {
+export function progressAt(
+  position: ReadPosition,
+  tables: Table[],
+): { rowsDone: number; rowCount: number } {
   return {
-    rowsDone: place.rowsBefore + place.rows,
-    rowCount: place.rowsBefore + sumOf(tables.slice(place.table), (table) => table.rowCount),
+    rowsDone: position.rowsBefore + position.rows,
+    rowCount: position.rowsBefore + sumOf(tables.slice(position.table), (table) => table.rowCount),
   };
 }

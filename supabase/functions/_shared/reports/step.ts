@@ -4,15 +4,15 @@ import { callDatabase } from '../database.ts';
 import { contentOf } from './content.ts';
 import type { Table } from './definition.ts';
 import { BuildFailure } from './failure.ts';
-import { downloadFile, removeOrphanedFiles, uploadFile } from './folder.ts';
-import { type Place, progressAt, readBatch, START } from './reader.ts';
+import { type ReadPosition, progressAt, readBatch, START } from './reader.ts';
 import type { Scope } from './scope.ts';
+import { downloadFile, removeOrphanedFiles, uploadFile } from './storage.ts';
 import type { Writer, WriterSetup } from './writer.ts';
 import { FILE_TYPES } from '../domain/file-types.ts';
 import type { Report, ReportFormat } from '../domain/report.ts';
 
 interface Checkpoint {
-  place: Place;
+  position: ReadPosition;
   files: Report['files'];
   draft?: unknown;
 }
@@ -37,7 +37,11 @@ export const leaseStep = (reportId: string): Promise<Job | null> =>
   callDatabase('lease_report_step', { p_report_id: reportId });
 
 /** Writes batches from `start` until `writer` is full, and returns where the next step resumes. */
-async function writeBatches(writer: Writer, tables: Table[], start: Place): Promise<Place> {
+async function writeBatches(
+  writer: Writer,
+  tables: Table[],
+  start: ReadPosition,
+): Promise<ReadPosition> {
   let position = start;
 
   function readNextBatch(): ReturnType<typeof readBatch> | undefined {
@@ -50,7 +54,7 @@ async function writeBatches(writer: Writer, tables: Table[], start: Place): Prom
   let result = await readNextBatch();
   while (result) {
     const { batch } = result;
-    position = result.place;
+    position = result.position;
     // The database reads the next batch while this one is written. The timeout lets the request
     // be sent before writer.add blocks the thread.
     [result] = await Promise.all([readNextBatch(), setTimeout(1).then(() => writer.add(batch))]);
@@ -58,7 +62,7 @@ async function writeBatches(writer: Writer, tables: Table[], start: Place): Prom
   return position;
 }
 
-async function work({ id, lease, scope, pace, checkpoint }: Job): Promise<object> {
+async function runStep({ id, lease, scope, pace, checkpoint }: Job): Promise<object> {
   // Named by the lease, so that a step which has lost its own never overwrites another's work.
   const basePath = `${id}/${lease}`;
 
@@ -75,16 +79,16 @@ async function work({ id, lease, scope, pace, checkpoint }: Job): Promise<object
     pieces: { put: uploadPiece, get: downloadFile },
   });
 
-  const place = await writeBatches(writer, content.tables, checkpoint?.place ?? START);
+  const position = await writeBatches(writer, content.tables, checkpoint?.position ?? START);
   const files = checkpoint?.files ?? [];
-  const last = place.table === content.tables.length;
-  const progress = progressAt(place, content.tables);
+  const last = position.table === content.tables.length;
+  const progress = progressAt(position, content.tables);
   const written = await writer.close({ number: files.length + 1, last });
-  if ('draft' in written) return { ...progress, checkpoint: { place, files, ...written } };
+  if ('draft' in written) return { ...progress, checkpoint: { position, files, ...written } };
 
   const { mimeType } = FILE_TYPES[scope.format];
   files.push(await uploadFile(`${basePath}.${scope.format}`, written.chunks, mimeType));
-  return last ? { ...progress, files } : { ...progress, checkpoint: { place, files } };
+  return last ? { ...progress, files } : { ...progress, checkpoint: { position, files } };
 }
 
 /** Does a leased step and saves it. True if there is a next one to start. */
@@ -93,7 +97,7 @@ export async function takeStep(job: Job): Promise<boolean> {
   try {
     const saved = await callDatabase<Pick<Report, 'state'> | null>('save_report_step', {
       ...leased,
-      p_outcome: await work(job),
+      p_outcome: await runStep(job),
     });
     if (saved?.state === 'building') return true;
   } catch (error) {

@@ -76,7 +76,7 @@ export function openXlsx({ scope, content, pace, pieces, ...setup }: WriterSetup
     return stored;
   }
 
-  function assemble(stretches: Stretch[], part: Part): Uint8Array[] {
+  function assembleWorkbook(stretches: Stretch[], part: Part): Uint8Array[] {
     const sheets = content.tables.flatMap((table, index) => {
       const sheet = draft.sheets[index];
       if (!sheet) return [];
@@ -107,7 +107,7 @@ export function openXlsx({ scope, content, pace, pieces, ...setup }: WriterSetup
     async close(part) {
       // A step either writes rows or gathers stored ones, so that it never holds both in memory.
       if ((part.last || isPartFull()) && (fresh.length === 0 || draft.pieces.length === 0)) {
-        return { chunks: assemble([...(await storedStretches()), ...fresh], part) };
+        return { chunks: assembleWorkbook([...(await storedStretches()), ...fresh], part) };
       }
       if (fresh.length > 0) {
         draft.pieces.push({
