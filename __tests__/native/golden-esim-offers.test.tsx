@@ -34,7 +34,7 @@ test('a line gets a golden number and then an eSIM code', async () => {
   await expectText('The operator is preparing the code');
   await settlePending(company);
   await expectText(/^LPA:1\$/);
-  expect(screen.getByRole('img', { name: 'QR code of the eSIM' })).toBeOnTheScreen();
+  expect(await screen.findByRole('img', { name: 'QR code of the eSIM' })).toBeOnTheScreen();
 });
 
 test('an offer is activated on the chosen lines', async () => {
