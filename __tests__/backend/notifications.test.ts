@@ -1,12 +1,11 @@
 import { sql } from '@/dev/backend/database';
 import { mailTo, refuseMailTo } from '@/dev/backend/mailbox';
 import { operator } from '@/dev/backend/operator';
-import { tick } from '@/dev/backend/tick';
+import { tick, tickUntil } from '@/dev/backend/tick';
 import { say } from '@/dev/fixtures/chat';
 import { createCompany, settlePending } from '@/dev/fixtures/company';
 import { charge } from '@/dev/fixtures/ledger';
 import { createCoordinator, createStaff } from '@/dev/fixtures/people';
-import { waitFor } from '@/dev/wait-for';
 import { noticeSchema } from '@domain/notification';
 import { wordNotice } from '@domain/notification-wording';
 
@@ -26,10 +25,8 @@ const makeDue = (email) =>
 
 /** Ticks until each of the reader's mails has been tried. Other tests share the outbox. */
 async function mailOf(email) {
-  await waitFor(
-    `the outbox of ${email}`,
-    () => tick().then(async () => (await outboxOf(email)).every((row) => row.last_error)),
-    100_000,
+  await tickUntil(`the outbox of ${email}`, async () =>
+    (await outboxOf(email)).every((row) => row.last_error),
   );
   return mailTo(email);
 }

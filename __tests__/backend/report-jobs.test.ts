@@ -2,7 +2,7 @@ import range from 'lodash/range';
 
 import { sql } from '@/dev/backend/database';
 import { localClient } from '@/dev/backend/sessions';
-import { tick } from '@/dev/backend/tick';
+import { tick, tickUntil } from '@/dev/backend/tick';
 import { runOnDeno } from '@/dev/deno';
 import { charge, topUp } from '@/dev/fixtures/ledger';
 import { createStaff } from '@/dev/fixtures/people';
@@ -62,6 +62,14 @@ async function expectOnlyStored(job, files) {
   expect(await storedBy(job)).toEqual(files.map((file) => file.path).sort());
 }
 
+async function runSweep(job) {
+  await sql('update private.report_sweeps set due_at = now() where job_id = $1', [job.id]);
+  await tickUntil('the sweep to finish', async () => {
+    const sweeps = await sql('select from private.report_sweeps where job_id = $1', [job.id]);
+    return sweeps.length === 0;
+  });
+}
+
 async function finish({ api }, reportId) {
   await api.invoke('buildReport', { reportId });
   return endedReport(api, reportId);
@@ -109,8 +117,7 @@ test.each(['xlsx', 'pdf'])('a %s build killed at every step comes out right', as
 
   // The last step died before it could clear up, which leaves that to the tick.
   expect(await storedBy(job)).toHaveLength(2 * progress.length);
-  await sql('update private.report_sweeps set due_at = now() where job_id = $1', [job.id]);
-  await tick();
+  await runSweep(job);
   const parts = await expectBuilt(books, request, job);
   expect(parts).toHaveLength(format === 'xlsx' ? 1 : progress.length);
 });
@@ -123,7 +130,7 @@ test('the tick restarts a build whose worker died, but not one that may be alive
   expect(await jobOf(id)).toMatchObject({ lease: job.lease, attempts: 1 });
 
   await stall(id);
-  await tick();
+  await tickUntil('the restart', async () => (await jobOf(id))?.lease !== job.lease);
   await expectBuilt(books, BILL, job);
 });
 
@@ -250,11 +257,21 @@ test('a step that dies three times fails the report, and its pieces go', async (
     expect(await lease(id)).toMatchObject({ attempts });
   }
   await stall(id);
-  await tick();
+  await tickUntil('the job to end', async () => !(await jobOf(id)));
   expect(await endedReport(books.api, id)).toMatchObject({ error: 'report_interrupted' });
-  await sql('update private.report_sweeps set due_at = now() where job_id = $1', [job.id]);
-  await tick();
+  await runSweep(job);
   await expectOnlyStored(job, []);
+});
+
+test('a sweep queued behind more than one tick’s batch still runs', async () => {
+  const { id, job } = await halfBuilt(books);
+  await sql('delete from reports where id = $1', [id]);
+  await sql(`insert into private.report_sweeps
+    select gen_random_uuid(), now() - interval '1 hour' from generate_series(1, 100)`);
+
+  await runSweep(job);
+
+  expect(await storedBy(job)).toEqual([]);
 });
 
 test('a report that no worker has taken up for half an hour fails', async () => {

@@ -1,12 +1,11 @@
 import { sql } from '@/dev/backend/database';
 import { mailTo } from '@/dev/backend/mailbox';
 import { operator } from '@/dev/backend/operator';
-import { tick } from '@/dev/backend/tick';
+import { tick, tickUntil } from '@/dev/backend/tick';
 import { charge } from '@/dev/fixtures/ledger';
 import { createCoordinator } from '@/dev/fixtures/people';
 import { builtReport, endedReport, queueReport } from '@/dev/fixtures/reports';
 import { PORTS } from '@/dev/ports';
-import { waitFor } from '@/dev/wait-for';
 import { kyivDay, monthOf } from '@domain/kyiv-time';
 import { presetPeriod, shiftDays, shiftMonths } from '@domain/period';
 import { savedReportSchema } from '@domain/report';
@@ -72,7 +71,7 @@ test('a monthly report runs once, when every account is billed, and is mailed as
   const report = await endedReport(company.api, runs[0].id);
   const expected = expectedReport(company, requestFor('itemisedBill', { period: lastMonth }));
   expectReport('xlsx', await company.open(report), expected);
-  await waitFor('the mails', () => tick().then(async () => (await mailTo(...readers)).length >= 2));
+  await tickUntil('the mails', async () => (await mailTo(...readers)).length >= 2);
 
   await company.edit({ monthly: false });
   await company.edit({ monthly: true });

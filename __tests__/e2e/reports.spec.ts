@@ -2,9 +2,8 @@ import { readFile } from 'node:fs/promises';
 
 import { sql } from '@/dev/backend/database';
 import { mailTo } from '@/dev/backend/mailbox';
-import { tick } from '@/dev/backend/tick';
+import { tickUntil } from '@/dev/backend/tick';
 import { downloadReport, queueReport, reportOf } from '@/dev/fixtures/reports';
-import { waitFor } from '@/dev/wait-for';
 import { formatAccountNumber } from '@domain/account';
 import { kyivDay } from '@domain/kyiv-time';
 import { presetPeriod } from '@domain/period';
@@ -222,8 +221,7 @@ test('a set-up is saved, run in one tap, mailed each month, renamed and deleted 
   const age =
     'update saved_reports set request = request || $2, next_month = $3 where company_id = $1';
   await sql(age, [company.id, longAgo, presetPeriod('lastMonth', today).from]);
-  const [path] = await waitFor('the mail', async () => {
-    await tick();
+  const [path] = await tickUntil('the mail', async () => {
     return (await mailTo(company.email))
       .map(({ text }) => text)
       .join()
