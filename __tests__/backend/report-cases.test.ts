@@ -3,8 +3,10 @@ import { readXlsx } from 'hucre/xlsx';
 import { sql } from '@/dev/backend/database';
 import { charge, topUp } from '@/dev/fixtures/ledger';
 import { builtReport, downloadReport, endedReport } from '@/dev/fixtures/reports';
+import { FONT_METRICS } from '@/supabase/functions/_shared/reports/pdf/template.generated';
 
 import { expectedReport } from '../support/report-books';
+import { unspaced } from '../support/report-files';
 import { columnOf, companyWithBooks, expectReport, requestFor } from '../support/reporting';
 
 const ICCID = '89380990000000000010';
@@ -179,4 +181,16 @@ test('a report whose totals are a kopeck off the ledger fails, and gives no file
       files: [],
     });
   }
+});
+
+test('every character of the embedded font reads back from a PDF', async () => {
+  const characters = unspaced(FONT_METRICS.text.characters);
+  const labels = characters.match(/.{1,20}/g);
+  const company = await companyWithBooks({ lines: labels.map((label) => ({ label })) });
+
+  const { text } = await company.file('register', { format: 'pdf' });
+
+  // PDF.js replaces compatibility characters, such as the micro sign.
+  const printedText = unspaced(text).normalize('NFKC');
+  for (const label of labels) expect(printedText).toContain(label.normalize('NFKC'));
 });

@@ -1,5 +1,6 @@
-// Makes the fonts and icons in assets/ and public/, and the font of PDF reports.
+// Makes the fonts and icons in assets/ and public/.
 // Run with: npx tsx dev/assets/draw.ts
+// After a change of fonts, run pdf-template.deno.ts too.
 import { copyFileSync, readFileSync, writeFileSync } from 'node:fs';
 
 import { chromium } from '@playwright/test';
@@ -31,21 +32,6 @@ const ICONS = [
 
 const readFont = (name: string, weight: number): Buffer =>
   readFileSync(`${FONT_PACKAGE}/${weight}${name}/Montserrat_${weight}${name}.ttf`);
-
-// A module, because a function can be deployed with static files only through Docker.
-async function writeReportFont(): Promise<void> {
-  const weights: Record<string, string> = {};
-  for (const name of ['Medium', 'Bold'] as const) {
-    const options = { ...LEAN, keepFeatures: ['tnum'], targetFormat: 'sfnt' as const };
-    const subset = await subsetFont(readFont(name, WEIGHTS[name]), CHARACTERS, options);
-    weights[name] = subset.toString('base64');
-  }
-  const licence = readFileSync(`${FONT_PACKAGE}/LICENSE_FONT`, 'utf8').replace(/ *\r?\n/g, '\n');
-  writeFileSync(
-    'supabase/functions/_shared/reports/pdf/montserrat.generated.ts',
-    `/*!\n${licence}\n*/\nexport const MONTSERRAT = ${JSON.stringify(weights, null, 2)};\n`,
-  );
-}
 
 async function subsetFonts(): Promise<void> {
   for (const [name, weight] of Object.entries(WEIGHTS)) {
@@ -84,4 +70,4 @@ async function drawIcons(): Promise<void> {
   await browser.close();
 }
 
-void Promise.all([subsetFonts(), writeReportFont(), drawIcons()]);
+void Promise.all([subsetFonts(), drawIcons()]);

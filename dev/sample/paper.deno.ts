@@ -1,7 +1,7 @@
-import { breakTextIntoLines, PageSizes, PDFDocument, rgb } from '@cantoo/pdf-lib';
+import { breakTextIntoLines, PageSizes, PDFDocument, rgb } from 'npm:@cantoo/pdf-lib@2.11.1';
 
 import type { Paper } from './paper.ts';
-import { embedTypefaces } from '../../supabase/functions/_shared/reports/pdf/typeface.ts';
+import { embedMontserrat } from '../assets/montserrat.deno.ts';
 
 const [WIDTH, HEIGHT] = PageSizes.A4;
 const MARGIN = 56;
@@ -15,7 +15,8 @@ const WHITE = rgb(1, 1, 1);
 
 const paper: Paper = await new Response(Deno.stdin.readable).json();
 const pdf = await PDFDocument.create();
-const faces = await embedTypefaces(pdf);
+const mediumFont = await embedMontserrat(pdf, 'Medium');
+const boldFont = await embedMontserrat(pdf, 'Bold');
 const page = pdf.addPage(PageSizes.A4);
 pdf.setTitle(paper.title);
 
@@ -32,7 +33,7 @@ function write(
     alignRight = false,
   } = {},
 ): number {
-  const { font } = bold ? faces.bold : faces.text;
+  const font = bold ? boldFont : mediumFont;
   const widthOf = (line: string): number => font.widthOfTextAtSize(line, size);
   const lines = breakTextIntoLines(text, [' '], width, widthOf);
   lines.forEach((line, index) => {

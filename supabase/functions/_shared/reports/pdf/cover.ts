@@ -1,6 +1,6 @@
 import { type Canvas, MARGIN } from './canvas.ts';
 import { drawLogo, type Pages } from './pages.ts';
-import type { Typefaces } from './typeface.ts';
+import { FACES } from './typeface.ts';
 import type { Language } from '../../domain/language.ts';
 import { type Figure, formatCell } from '../../domain/report-table.ts';
 import type { Heading } from '../heading.ts';
@@ -12,19 +12,19 @@ const TILE_HEIGHT = 48;
 const TILES_A_ROW = 4;
 const FACT_COLUMNS = [0, 0.508, 0.762, 1];
 
-function drawBand({ page, faces }: Pages, { title, subtitle }: Heading): void {
+function drawBand({ page }: Pages, { title, subtitle }: Heading): void {
   page.box({ x: 0, y: 0, width: page.width, height: BAND_HEIGHT }, 'navy');
   page.box({ x: MARGIN, y: BAND_HEIGHT - 2.5, width: 64, height: 5 }, 'accent', 2.5);
-  drawLogo(page, faces, { y: 28, height: 24, onNavy: true });
-  page.line(title, MARGIN, 96, { face: faces.bold, size: 24, ink: 'white' });
-  page.line(subtitle, MARGIN, 116, { face: faces.text, size: 11, ink: 'onNavy' });
+  drawLogo(page, { y: 28, height: 24, onNavy: true });
+  page.line(title, MARGIN, 96, { face: FACES.bold, size: 24, ink: 'white' });
+  page.line(subtitle, MARGIN, 116, { face: FACES.text, size: 11, ink: 'onNavy' });
 }
 
 /** Pills in the band's top right corner, with a line of small print under them. */
-export function drawMarks(page: Canvas, faces: Typefaces, marks: string[], note = ''): void {
-  const style = { face: faces.bold, size: 8, ink: 'warning' } as const;
+export function drawMarks(page: Canvas, marks: string[], note = ''): void {
+  const style = { face: FACES.bold, size: 8, ink: 'warning' } as const;
   let right = page.width - MARGIN;
-  if (note) page.line(note, right, 63, { face: faces.text, size: 7, ink: 'onNavy', right: true });
+  if (note) page.line(note, right, 63, { face: FACES.text, size: 7, ink: 'onNavy', right: true });
   for (const mark of marks) {
     const width = page.line(mark, right - 10, 43, { ...style, right: true }) + 20;
     page.box({ x: right - width, y: 30, width, height: 20 }, 'warningGround', 10);
@@ -33,10 +33,9 @@ export function drawMarks(page: Canvas, faces: Typefaces, marks: string[], note 
 }
 
 function drawFacts(pages: Pages, facts: Heading['facts']): void {
-  const { faces } = pages;
   const { measure } = pages.page;
-  const nameStyle = { face: faces.text, size: 7, ink: 'muted' } as const;
-  const valueStyle = { face: faces.bold, size: 8.5, ink: 'navy' } as const;
+  const nameStyle = { face: FACES.text, size: 7, ink: 'muted' } as const;
+  const valueStyle = { face: FACES.bold, size: 8.5, ink: 'navy' } as const;
 
   for (const row of [facts.slice(0, 3), facts.slice(3, -1)]) {
     const heights = row.map(([name, value], index) => {
@@ -52,8 +51,8 @@ function drawFacts(pages: Pages, facts: Heading['facts']): void {
   // Line by line, since a company's accounts can fill more than the page.
   const [name = '', accounts = ''] = facts.at(-1) ?? [];
   pages.page.line(name, MARGIN, (pages.y += 7), nameStyle);
-  const listStyle = { ...valueStyle, face: faces.boldFigures };
-  for (const run of listStyle.face.wrap(accounts, measure / listStyle.size)) {
+  const listStyle = { ...valueStyle, face: FACES.boldFigures };
+  for (const run of listStyle.face.wrapText(accounts, measure / listStyle.size)) {
     pages.reserve(12);
     pages.page.run(run, MARGIN, (pages.y += 12), listStyle);
   }
@@ -61,7 +60,6 @@ function drawFacts(pages: Pages, facts: Heading['facts']): void {
 }
 
 function drawFigures(pages: Pages, figures: Figure[], language: Language): void {
-  const { faces } = pages;
   figures.forEach(({ name, kind, value, main }, index) => {
     const column = index % TILES_A_ROW;
     const inRow = Math.min(figures.length - index + column, TILES_A_ROW);
@@ -77,9 +75,9 @@ function drawFigures(pages: Pages, figures: Figure[], language: Language): void 
       : ['tint', 'navy', 'navy', 'danger'];
     const within = width - 24;
     page.box({ x, y, width, height: TILE_HEIGHT }, ground, 10);
-    page.line(name, x + 12, y + 18, { face: faces.text, size: 7.5, ink: label, within });
+    page.line(name, x + 12, y + 18, { face: FACES.text, size: 7.5, ink: label, within });
     page.line(formatCell(kind, value, language), x + 12, y + 36, {
-      face: faces.bold,
+      face: FACES.bold,
       size: 14,
       ink: value < 0 ? negative : usual,
       within,
@@ -90,17 +88,17 @@ function drawFigures(pages: Pages, figures: Figure[], language: Language): void 
 function drawWarnings(pages: Pages, warnings: string[]): void {
   if (warnings.length === 0) return;
   pages.reserve(7 * GAP);
-  const { page, faces } = pages;
+  const { page } = pages;
   const y = pages.y + GAP;
   const place = { x: MARGIN + 12, y: y + GAP, width: page.measure - 24 };
-  const style = { face: faces.bold, size: 8.5, ink: 'warning' } as const;
+  const style = { face: FACES.bold, size: 8.5, ink: 'warning' } as const;
   const height = page.paragraph(warnings.join(' '), place, style) + 2 * GAP;
   page.box({ x: MARGIN, y, width: page.measure, height }, 'warningGround', 10);
   pages.y = y + height;
 }
 
 function drawNotes(pages: Pages, notes: string[]): void {
-  const style = { face: pages.faces.text, size: 8, ink: 'muted' } as const;
+  const style = { face: FACES.text, size: 8, ink: 'muted' } as const;
   pages.y += GAP / 2;
   for (const note of notes) {
     pages.reserve(4 * GAP);

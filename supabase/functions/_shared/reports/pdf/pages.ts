@@ -1,5 +1,5 @@
 import { Canvas, MARGIN } from './canvas.ts';
-import type { Typefaces } from './typeface.ts';
+import { FACES } from './typeface.ts';
 import { BRAND } from '../heading.ts';
 import type { Ink } from '../palette.ts';
 
@@ -20,7 +20,6 @@ const BAR_HEIGHTS = [17, 28, 39];
 /** The mark and the name, `height` tall, at the left margin. */
 export function drawLogo(
   page: Canvas,
-  faces: Typefaces,
   { y, height, onNavy }: { y: number; height: number; onNavy: boolean },
 ): void {
   const unit = height / 74;
@@ -32,8 +31,22 @@ export function drawLogo(
     const bar = { x, y: y + (62 - tall) * unit, width: 8 * unit, height: tall * unit };
     page.box(bar, index === 2 ? 'accent' : ground, 4 * unit);
   });
-  const style = { face: faces.bold, size: height * 0.66, ink };
+  const style = { face: FACES.bold, size: height * 0.66, ink };
   page.line(BRAND, MARGIN + height * 1.25, y + height * 0.75, style);
+}
+
+/** The top of every page but the first. */
+export function drawRunningHeader(title: string, landscape: boolean): Canvas {
+  const header = new Canvas(landscape);
+  drawLogo(header, { y: 26, height: 15, onNavy: false });
+  header.line(title, header.width - MARGIN, 37, {
+    face: FACES.text,
+    size: 7.5,
+    ink: 'muted',
+    right: true,
+    within: header.measure - 80,
+  });
+  return header;
 }
 
 /** A document's pages, and how far down the last one is filled. */
@@ -43,11 +56,6 @@ export class Pages {
   readonly all = [this.page];
   y = 0;
 
-  constructor(
-    readonly faces: Typefaces,
-    private readonly runningTitle: string,
-  ) {}
-
   /** The height that is left on the last page. */
   get room(): number {
     return this.page.height - BOTTOM - this.y;
@@ -55,17 +63,8 @@ export class Pages {
 
   turn(landscape = this.page.landscape): void {
     this.page.flushOperators();
-    const page = new Canvas(landscape);
-    drawLogo(page, this.faces, { y: 26, height: 15, onNavy: false });
-    page.line(this.runningTitle, page.width - MARGIN, 37, {
-      face: this.faces.text,
-      size: 7.5,
-      ink: 'muted',
-      right: true,
-      within: page.measure - 80,
-    });
-    this.all.push(page);
-    this.page = page;
+    this.page = new Canvas(landscape);
+    this.all.push(this.page);
     this.y = TOP;
   }
 
@@ -75,17 +74,17 @@ export class Pages {
   }
 
   section(name: string, aside?: string): void {
-    const { page, faces } = this;
+    const { page } = this;
     this.y += this.y === TOP ? SECTION_HEIGHT / 2 : SECTION_HEIGHT;
     const y = this.y - 8;
-    const width = page.line(name, MARGIN, y, { face: faces.bold, size: 11, ink: 'accent' });
+    const width = page.line(name, MARGIN, y, { face: FACES.bold, size: 11, ink: 'accent' });
     if (aside)
-      page.line(aside, MARGIN + width + 8, y, { face: faces.text, size: 7.5, ink: 'muted' });
+      page.line(aside, MARGIN + width + 8, y, { face: FACES.text, size: 7.5, ink: 'muted' });
   }
 
   /** Drawn last, when the number of pages is known. */
   footers(note: string, pageName: (number: number, count: number) => string): void {
-    const style = { face: this.faces.text, size: 7, ink: 'muted' } as const;
+    const style = { face: FACES.text, size: 7, ink: 'muted' } as const;
     this.all.forEach((page, index) => {
       const y = page.height - 24;
       page.rule(y - 12);

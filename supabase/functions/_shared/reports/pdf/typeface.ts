@@ -1,106 +1,102 @@
-import { Buffer } from 'node:buffer';
-
-import type { PDFDocument, PDFFont } from '@cantoo/pdf-lib';
-import * as fontkit from 'fontkit/core';
-import { TTFFont } from 'fontkit/formats/TTFFont';
-
-import { MONTSERRAT } from './montserrat.generated.ts';
-
-fontkit.registerFormat(TTFFont);
+import { FONT_METRICS } from './template.generated.ts';
 
 const AFTER_HYPHEN = /(?<=\p{L}-)(?=\p{L})/u;
 
-/** One line of text, ready for a content stream. Its width is at a size of 1. */
+/** `glyphIds` and `widths` follow `characters`, which is sorted. Widths are at a size of 1000. */
+export interface FontMetrics {
+  resourceName: string;
+  characters: string;
+  glyphIds: number[];
+  widths: number[];
+}
+
+/** One line of text, encoded for a content stream. Its width is at a size of 1. */
 export interface Run {
-  hex: string;
+  /** The content of a PDF string, one character a byte. */
+  codes: string;
   width: number;
 }
 
-/** A font that asks the library about each character once, which is what makes long tables quick. */
-export class Typeface {
-  private readonly known: Set<number>;
-  private readonly glyphs = new Map<string, Run>();
+/** Two bytes, escaped. A hexadecimal string would double the size of the file. */
+function encodeGlyphId(glyphId: number): string {
+  return String.fromCharCode(glyphId >> 8, glyphId & 0xff)
+    .replace(/[()\\]/g, '\\$&')
+    .replaceAll('\r', '\\r');
+}
 
-  constructor(
-    readonly key: string,
-    readonly font: PDFFont,
-  ) {
-    this.known = new Set(font.getCharacterSet());
+/** Encodes and wraps text in one of the template's fonts. */
+export class Typeface {
+  readonly resourceName: string;
+  /** Indexed by character code. */
+  private readonly glyphs: (Run | undefined)[];
+
+  constructor({ resourceName, characters, glyphIds, widths }: FontMetrics) {
+    this.resourceName = resourceName;
+    this.glyphs = new Array<Run>(characters.charCodeAt(characters.length - 1) + 1);
+    glyphIds.forEach((glyphId, index) => {
+      const glyph = { codes: encodeGlyphId(glyphId), width: (widths[index] ?? 0) / 1000 };
+      this.glyphs[characters.charCodeAt(index)] = glyph;
+    });
   }
 
-  run(text: string): Run {
+  encodeText(text: string): Run {
     const codes: string[] = [];
     let width = 0;
-    for (const character of text.normalize()) {
-      const glyph = this.glyphs.get(character) ?? this.learn(character);
-      codes.push(glyph.hex);
+    for (let index = 0; index < text.length; index++) {
+      const glyph = this.glyphs[text.charCodeAt(index)];
+      if (!glyph) return this.encodeText(this.replaceMissingGlyphs(text));
+      codes.push(glyph.codes);
       width += glyph.width;
     }
     // join returns a flat string. One built with += would be traversed again at every use.
-    return { hex: codes.join(''), width };
+    return { codes: codes.join(''), width };
   }
 
   /**
    * Breaks at spaces and after hyphens, and inside a word only if it is wider than `overrun` whole
    * lines. The caller sets a line that overruns smaller.
    */
-  wrap(text: string, maxWidth: number, overrun = 1): Run[] {
-    const whole = this.run(text);
+  wrapText(text: string, maxWidth: number, overrun = 1): Run[] {
+    const whole = this.encodeText(text);
     if (whole.width <= maxWidth) return [whole];
 
-    const space = this.run(' ');
+    const space = this.encodeText(' ');
     const lines: Run[] = [];
-    const append = (run: Run, gap?: Run): void => {
+    const appendRun = (run: Run, gap?: Run): void => {
       const line = lines.at(-1);
       const width = (gap?.width ?? 0) + run.width;
       if (!line || line.width + width > maxWidth) return void lines.push(run);
-      line.hex += (gap?.hex ?? '') + run.hex;
+      line.codes += (gap?.codes ?? '') + run.codes;
       line.width += width;
     };
     for (const word of text.normalize().split(/[ \t\r\n]+/)) {
       const runs = word.split(AFTER_HYPHEN).flatMap((part) => {
-        const run = this.run(part);
-        return run.width <= maxWidth * overrun ? run : [...part].map((letter) => this.run(letter));
+        const run = this.encodeText(part);
+        if (run.width <= maxWidth * overrun) return run;
+        return [...part].map((letter) => this.encodeText(letter));
       });
-      runs.forEach((piece, index) => append(piece, index === 0 ? space : undefined));
+      runs.forEach((run, index) => appendRun(run, index === 0 ? space : undefined));
     }
     return lines;
   }
 
-  private learn(character: string): Run {
-    const drawn = this.standIn(character);
-    const glyph = {
-      hex: this.font.encodeText(drawn).asString(),
-      width: this.font.widthOfTextAtSize(drawn, 1),
-    };
-    this.glyphs.set(character, glyph);
-    return glyph;
-  }
-
   /** What the font lacks is drawn without its accent, or else as a question mark. */
-  private standIn(character: string): string {
-    const drawable = [character, character.normalize('NFKD').charAt(0)].find((candidate) =>
-      this.known.has(candidate.codePointAt(0) ?? 0),
-    );
-    if (drawable) return drawable;
-    if (/\s/.test(character)) return ' ';
-    return /[\p{C}\p{M}]/u.test(character) ? '' : '?';
+  private replaceMissingGlyphs(text: string): string {
+    return text.normalize().replace(/./gsu, (character) => {
+      const drawable = [character, character.normalize('NFKD').charAt(0)].find(
+        (candidate) => this.glyphs[candidate.charCodeAt(0)],
+      );
+      if (drawable) return drawable;
+      if (/\s/.test(character)) return ' ';
+      return /[\p{C}\p{M}]/u.test(character) ? '' : '?';
+    });
   }
 }
 
 /** The figure faces have digits of one width, so that amounts line up, and narrow spaces. */
-export type Typefaces = Record<'text' | 'bold' | 'figures' | 'boldFigures', Typeface>;
-
-export async function embedTypefaces(document: PDFDocument): Promise<Typefaces> {
-  document.registerFontkit(fontkit);
-  async function embed(key: string, base64: string, tnum: boolean): Promise<Typeface> {
-    const options = { subset: true, features: { tnum } };
-    return new Typeface(key, await document.embedFont(Buffer.from(base64, 'base64'), options));
-  }
-  return {
-    text: await embed('T', MONTSERRAT.Medium, false),
-    bold: await embed('B', MONTSERRAT.Bold, false),
-    figures: await embed('F', MONTSERRAT.Medium, true),
-    boldFigures: await embed('G', MONTSERRAT.Bold, true),
-  };
-}
+export const FACES = {
+  text: new Typeface(FONT_METRICS.text),
+  bold: new Typeface(FONT_METRICS.bold),
+  figures: new Typeface(FONT_METRICS.figures),
+  boldFigures: new Typeface(FONT_METRICS.boldFigures),
+};

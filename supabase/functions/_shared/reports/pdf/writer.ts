@@ -1,10 +1,13 @@
-import { PDFDocument, PDFName } from '@cantoo/pdf-lib';
+import { Buffer } from 'node:buffer';
 
+import { PDF, PdfArray, PdfName, PdfRef } from '@libpdf/core';
+
+import type { Canvas } from './canvas.ts';
 import { drawChart } from './chart.ts';
 import { drawCover, drawMarks } from './cover.ts';
-import { Pages } from './pages.ts';
+import { drawRunningHeader, Pages } from './pages.ts';
 import { TableDrawer } from './table.ts';
-import { embedTypefaces } from './typeface.ts';
+import { RESOURCES_OBJECT_NUMBER, TEMPLATE_BASE64 } from './template.generated.ts';
 import { type Language, LOCALES } from '../../domain/language.ts';
 import { BRAND, FILE_WORDS, headingOf, wordPart } from '../heading.ts';
 import type { Writer, WriterSetup } from '../writer.ts';
@@ -19,19 +22,19 @@ const PAGE_NAMES: Record<Language, (number: number, count: number) => string> = 
   uk: (number, count) => `Сторінка ${number} з ${count}`,
 };
 
-function addPages(document: PDFDocument, { all, faces }: Pages): void {
-  const { context } = document;
-  const fonts = Object.fromEntries(Object.values(faces).map(({ key, font }) => [key, font.ref]));
-  const resources = context.register(context.obj({ Font: fonts }));
-  for (const page of all) {
-    page.flushOperators();
-    const contents = page.streams.map((bytes) =>
-      context.register(context.stream(bytes, { Filter: 'FlateDecode' })),
-    );
-    const { node } = document.addPage([page.width, page.height]);
-    node.set(PDFName.Resources, resources);
-    node.set(PDFName.Contents, context.obj(contents));
-  }
+function addPages(document: PDF, pages: Pages, runningTitle: string): void {
+  const createContent = (canvas: Canvas): PdfRef =>
+    document.createStream({ Filter: PdfName.of('FlateDecode') }, canvas.deflateContent());
+  const portraitHeader = createContent(drawRunningHeader(runningTitle, false));
+  const landscapeHeader = createContent(drawRunningHeader(runningTitle, true));
+
+  pages.all.forEach((page, index) => {
+    const header = page.landscape ? landscapeHeader : portraitHeader;
+    const content = createContent(page);
+    const { dict } = document.addPage({ width: page.width, height: page.height });
+    dict.set('Resources', PdfRef.of(RESOURCES_OBJECT_NUMBER));
+    dict.set('Contents', index === 0 ? content : PdfArray.of(header, content));
+  });
 }
 
 export async function openPdf({ scope, content, pace }: WriterSetup): Promise<Writer> {
@@ -39,14 +42,15 @@ export async function openPdf({ scope, content, pace }: WriterSetup): Promise<Wr
   const heading = headingOf(scope, content);
   const title = `${heading.title} · ${heading.subtitle}`;
 
-  const document = await PDFDocument.create({ updateMetadata: false });
+  const template = Buffer.from(TEMPLATE_BASE64, 'base64');
+  const document = await PDF.load(template);
   document.setTitle(title, { showInWindowTitleBar: true });
   document.setAuthor(scope.author);
   document.setCreator(BRAND);
   document.setCreationDate(new Date(scope.createdAt));
   document.setLanguage(LOCALES[language]);
 
-  const pages = new Pages(await embedTypefaces(document), `${scope.companyName} · ${title}`);
+  const pages = new Pages();
   const firstPage = pages.page;
   drawCover(pages, heading, language);
   if (!content.empty && content.chart.bars.length > 0) drawChart(pages, content.chart, language);
@@ -73,7 +77,6 @@ export async function openPdf({ scope, content, pace }: WriterSetup): Promise<Wr
       const marks = [scope.provisional && FILE_WORDS.provisional[language], ofParts?.name];
       drawMarks(
         firstPage,
-        pages.faces,
         marks.flatMap((mark) => mark || []),
         ofParts?.note,
       );
@@ -82,9 +85,8 @@ export async function openPdf({ scope, content, pace }: WriterSetup): Promise<Wr
         (number, count) =>
           (ofParts ? `${ofParts.name} · ` : '') + PAGE_NAMES[language](number, count),
       );
-      addPages(document, pages);
-      const bytes = await document.save({ useObjectStreams: false, objectsPerTick: Infinity });
-      return { chunks: [bytes] };
+      addPages(document, pages, `${scope.companyName} · ${title}`);
+      return { chunks: [await document.save()] };
     },
   };
 }

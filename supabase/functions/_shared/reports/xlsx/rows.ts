@@ -1,4 +1,4 @@
-import type { ByteBuffer } from './byte-buffer.ts';
+import type { ByteBuffer } from '../byte-buffer.ts';
 import { styleIndex, type StyleName } from './styles.ts';
 import { escapeText } from './xml.ts';
 import type { Cell, CellKind } from '../../domain/report-table.ts';
@@ -48,7 +48,7 @@ export function cellWriter(kind: CellKind, style?: StyleName): CellWriter {
 function createCellAppender(output: ByteBuffer, kind: CellKind): (cell: string | number) => void {
   const writeCell = cellWriter(kind);
   // Timestamps seldom repeat, so they are not cached.
-  if (kind === 'time') return (cell) => output.appendAscii(writeCell(cell));
+  if (kind === 'time') return (cell) => output.appendLatin1(writeCell(cell));
 
   const encoder = new TextEncoder();
   const encodedCells = new Map<Cell, Uint8Array>();
@@ -77,14 +77,14 @@ export function appendRows(
 
   rows.forEach((row, rowIndex) => {
     const rowNumber = String(firstRowNumber + rowIndex);
-    output.appendAscii(`<row r="${rowNumber}">`);
+    output.appendLatin1(`<row r="${rowNumber}">`);
     for (const { index, tagStart, appendCell } of columns) {
       const cell = row[index];
       if (cell === null || cell === undefined) continue;
-      output.appendAscii(tagStart);
-      output.appendAscii(rowNumber);
+      output.appendLatin1(tagStart);
+      output.appendLatin1(rowNumber);
       appendCell(cell);
     }
-    output.appendAscii('</row>');
+    output.appendLatin1('</row>');
   });
 }

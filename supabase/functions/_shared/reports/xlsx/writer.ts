@@ -1,7 +1,7 @@
 import { Buffer } from 'node:buffer';
 
 import { createZip, deflateStretch, type Digest, NO_TEXT } from './archive.ts';
-import { ByteBuffer } from './byte-buffer.ts';
+import { ByteBuffer } from '../byte-buffer.ts';
 import { appendRows } from './rows.ts';
 import { dataSheetEnd, dataSheetStart, summarySheet } from './sheets.ts';
 import { sheetPath, workbookFiles } from './workbook.ts';

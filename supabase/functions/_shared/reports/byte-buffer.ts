@@ -1,4 +1,4 @@
-const INITIAL_CAPACITY = 256 * 1024;
+const INITIAL_CAPACITY = 16 * 1024;
 
 /** A growable, reusable buffer. Appending to it allocates nothing, unlike joining strings. */
 export class ByteBuffer {
@@ -10,8 +10,8 @@ export class ByteBuffer {
     this.bytes.set(bytes, offset);
   }
 
-  /** `text` must contain only ASCII characters. */
-  appendAscii(text: string): void {
+  /** Appends one byte a character. `text` must have no character code above 255. */
+  appendLatin1(text: string): void {
     const offset = this.reserveBytes(text.length);
     for (let index = 0; index < text.length; index++) {
       this.bytes[offset + index] = text.charCodeAt(index);
