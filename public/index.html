@@ -32,7 +32,8 @@
       textarea {
         field-sizing: content;
       }
-      /* A field's frame shows its focus. */
+      /* A field's frame shows its focus, and a ring around the current row shows a grid's. */
+      [role='grid']:focus-visible,
       input:focus-visible,
       textarea:focus-visible {
         outline: none;

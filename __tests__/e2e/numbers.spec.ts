@@ -16,6 +16,8 @@ import {
 import { chooseTariff, finish, sheet } from '../support/changes';
 import { drawnLines, expectLines, goToSection, lineWith, searchBox } from '../support/numbers';
 
+const ROW_HEIGHT = 48;
+
 const daysAgo = (days) => new Date(Date.now() - days * 86_400_000).toISOString();
 const drivers = (count) => Array.from({ length: count }, (_, n) => ({ label: `Driver ${n + 1}.` }));
 const bar = (page) => page.getByRole('toolbar');
@@ -182,6 +184,23 @@ test('the table is worked by keyboard and shift-click, and keeps its place @desk
   await expect(page.getByRole('columnheader')).toHaveText(['Number', 'Status']);
   await expect(lineWith(page, 'Driver 1.')).toContainText(formatPhone(lines[0].msisdn));
   await expectFinished(page, 'numbers-beside-detail');
+});
+
+test('the table fills its viewport at any scroll offset, and a search returns to the top @desktop', async ({
+  page,
+}) => {
+  const { email } = await createCompany({ lines: drivers(200) });
+  const table = page.getByRole('grid');
+  await openAs(page, email, '/numbers');
+  await lineWith(page, 'Driver 1.').hover();
+
+  await page.mouse.wheel(0, 100 * ROW_HEIGHT);
+  await expect(lineWith(page, 'Driver 101.')).toBeInViewport();
+  await expect(lineWith(page, 'Driver 115.')).toBeInViewport();
+  expect(await table.getByRole('row').count()).toBeLessThan(30);
+
+  await page.getByRole('searchbox').fill('driver');
+  await expect(lineWith(page, 'Driver 1.')).toBeInViewport();
 });
 
 test('a shared link opens through sign-in, and the next person gets nothing of it @desktop', async ({

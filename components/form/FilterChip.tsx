@@ -1,7 +1,8 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 
 import { useCommonStrings } from '@/lib/i18n';
+import { useStableCallback } from '@/lib/use-stable-callback';
 import { foldText } from '@domain/text';
 
 import { Button, Chip, Divided, Sheet } from '../ui';
@@ -26,6 +27,28 @@ interface FilterProps<Value extends string> {
   onChange: (values: Value[]) => void;
 }
 
+interface OptionRowProps extends FilterOption<string> {
+  checked: boolean;
+  onToggle: (value: string, checked: boolean) => void;
+}
+
+const OptionRow = memo(function OptionRow({
+  value,
+  label,
+  note,
+  checked,
+  onToggle,
+}: OptionRowProps): ReactNode {
+  return (
+    <CheckRow
+      title={label}
+      value={note}
+      checked={checked}
+      onChange={() => onToggle(value, !checked)}
+    />
+  );
+});
+
 export function FilterSheet<Value extends string>({
   label,
   options,
@@ -35,6 +58,9 @@ export function FilterSheet<Value extends string>({
 }: FilterProps<Value> & { onClose: () => void }): ReactNode {
   const t = useCommonStrings();
   const [search, setSearch] = useState('');
+  const toggleValue = useStableCallback((value: string, checked: boolean) =>
+    onChange(checked ? [...values, value as Value] : values.filter((it) => it !== value)),
+  );
   const matching = options.filter((option) => foldText(option.label).includes(foldText(search)));
   return (
     <Sheet
@@ -56,15 +82,12 @@ export function FilterSheet<Value extends string>({
         <SearchField label={t('find')} value={search} onChangeText={setSearch} />
       )}
       <Divided>
-        {matching.slice(0, MAX_SHOWN).map(({ value, label: title, note }) => (
-          <CheckRow
-            key={value}
-            title={title}
-            value={note}
-            checked={values.includes(value)}
-            onChange={(ticked) =>
-              onChange(ticked ? [...values, value] : values.filter((it) => it !== value))
-            }
+        {matching.slice(0, MAX_SHOWN).map((option) => (
+          <OptionRow
+            key={option.value}
+            {...option}
+            checked={values.includes(option.value)}
+            onToggle={toggleValue}
           />
         ))}
       </Divided>

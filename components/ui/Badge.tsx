@@ -1,3 +1,4 @@
+import mapValues from 'lodash/mapValues';
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
@@ -7,7 +8,7 @@ import { Text } from './Text';
 
 export function Badge({ label, tone }: { label: string; tone: Tone }): ReactNode {
   return (
-    <View style={[styles.badge, { backgroundColor: tones[tone].ground }]}>
+    <View style={[styles.badge, toneStyles[tone]]}>
       <Text variant="label" color={tones[tone].ink} numberOfLines={1}>
         {label}
       </Text>
@@ -46,3 +47,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.accent,
   },
 });
+
+const toneStyles = StyleSheet.create(
+  mapValues(tones, ({ ground }) => ({ backgroundColor: ground })),
+);

@@ -17,5 +17,5 @@ export { Section } from './Section';
 export { Sheet, type SheetProps } from './Sheet';
 export { Skeleton, SkeletonRows } from './Skeleton';
 export { Column, Row } from './Stack';
-export { Text } from './Text';
+export { Text, type TextProps } from './Text';
 export { Touchable } from './Touchable';

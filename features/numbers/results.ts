@@ -1,4 +1,3 @@
-import type { LegendListRef } from '@legendapp/list/react-native';
 import { type ReactNode, type RefObject, useLayoutEffect } from 'react';
 
 import type { Line } from '@domain/line';
@@ -20,11 +19,13 @@ export interface Results {
   notices: ReactNode;
 }
 
-export const lineKey = (line: Line): string => line.id;
+interface ScrollableList {
+  scrollToOffset: (options: { offset: number; animated: boolean }) => unknown;
+}
 
 /** A new search, filter or sort starts at its first line. A sync leaves the scroll where it is. */
-export function useTopOnNewView(list: RefObject<LegendListRef | null>, view: NumbersView): void {
+export function useTopOnNewView(list: RefObject<ScrollableList | null>, view: NumbersView): void {
   useLayoutEffect(() => {
-    void list.current?.scrollToOffset({ offset: 0, animated: false });
+    list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [list, view]);
 }

@@ -55,24 +55,29 @@ const RANKS: Record<SortKey, (names: Names) => (line: Line) => Rank> = {
   spend: () => (line) => line.monthSpend,
 };
 
-function ordered(lines: Line[], rankOf: (line: Line) => Rank, descending: boolean): Line[] {
-  const ranked: { line: Line; rank: string | number }[] = [];
-  const blank: Line[] = [];
+/** Sorts the distinct ranks, of which most columns have only a few. */
+function orderByRank(lines: Line[], rankOf: (line: Line) => Rank, descending: boolean): Line[] {
+  const linesByRank = new Map<Rank, Line[]>();
   for (const line of lines) {
     const rank = rankOf(line);
-    if (rank === null) blank.push(line);
-    else ranked.push({ line, rank });
+    const group = linesByRank.get(rank);
+    if (group) group.push(line);
+    else linesByRank.set(rank, [line]);
   }
   const direction = descending ? -1 : 1;
-  ranked.sort((a, b) => (a.rank === b.rank ? 0 : a.rank < b.rank ? -direction : direction));
-  return ranked.map(({ line }) => line).concat(blank);
+  const ranks = [...linesByRank.keys()]
+    .filter((rank) => rank !== null)
+    .sort((a, b) => (a < b ? -direction : direction));
+  const sorted: Line[] = [];
+  for (const rank of [...ranks, null]) linesByRank.get(rank)?.forEach((line) => sorted.push(line));
+  return sorted;
 }
 
-const byNumber = weakMemo((lines: Line[]) => ordered(lines, numberRank, false));
+const byNumber = weakMemo((lines: Line[]) => orderByRank(lines, numberRank, false));
 
 /** Lines with no value come last either way, and equal ones stay in the order of their numbers. */
 export function sortLines(lines: Line[], { key, descending }: Sort, names: Names): Line[] {
-  return ordered(byNumber(lines), RANKS[key](names), descending);
+  return orderByRank(byNumber(lines), RANKS[key](names), descending);
 }
 
 /** Does ahead of time the work that the first sort by label would have to do. */

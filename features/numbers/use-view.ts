@@ -1,5 +1,7 @@
 import { useMemo, useState } from 'react';
 
+import { useStableCallback } from '@/lib/use-stable-callback';
+
 import { type AddressParams, type NumbersView, parseView, viewParams } from './view';
 
 /** Hosts refuse an address of over 8 KB, and a space in a search takes three bytes of it. */
@@ -30,5 +32,5 @@ export function useView({ params, setParams }: Address): [NumbersView, ChangeVie
     });
   }
 
-  return [view, changeView];
+  return [view, useStableCallback(changeView)];
 }

@@ -1,11 +1,12 @@
 import Upload from 'lucide-react-native/icons/upload';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { BarAction } from '@/components/shell';
 
 import { useStrings } from '../locales';
 
-export function ImportAction(): ReactNode {
+// Memoized, because a link parses its href on each render, and Numbers renders on each search.
+export const ImportAction = memo(function ImportAction(): ReactNode {
   const t = useStrings();
   return <BarAction icon={Upload} label={t('title')} href="/numbers/import" />;
-}
+});

@@ -1,6 +1,7 @@
-import { type ReactNode, useMemo } from 'react';
+import { memo, type ReactNode, useMemo } from 'react';
 
 import { FilterChip, type FilterOption } from '@/components/form';
+import type { LineBook } from '@/features/lines';
 import { serverNow } from '@/lib/data';
 import { useFormat } from '@/lib/i18n';
 import { formatAccountNumber } from '@domain/account';
@@ -10,7 +11,7 @@ import { countByValue, FLAGS } from '../filter';
 import { useStrings } from '../locales';
 import type { Contract } from '../use-matches';
 import type { ChangeView } from '../use-view';
-import { costCentreId, type Filter, FILTERS, type NumbersView } from '../view';
+import { costCentreId, EVERY_LINE, type Filter, FILTERS, type NumbersView } from '../view';
 
 interface FilterChipsProps {
   contract: Contract;
@@ -50,31 +51,53 @@ function useChoices({ book, accounts, catalogue }: Contract): Choices {
   }, [book.all, accounts, catalogue, language, t]);
 }
 
-export function FilterChips({ contract, view, onChange }: FilterChipsProps): ReactNode {
+interface LineFilterChipProps {
+  name: Filter;
+  choices: Choices[Filter];
+  book: LineBook;
+  values: string[];
+  onChange: ChangeView;
+}
+
+const LineFilterChip = memo(function LineFilterChip({
+  name,
+  choices,
+  book,
+  values,
+  onChange,
+}: LineFilterChipProps): ReactNode {
   const t = useStrings();
   const format = useFormat();
-  const { all, complete } = contract.book;
-  const choices = useChoices(contract);
-  const filters = useMemo(
-    () => FILTERS.map((name) => ({ name, counts: countByValue(all, name, serverNow()) })),
-    [all],
-  );
-
-  return filters.map(({ name, counts }) => (
+  const counts = useMemo(() => countByValue(book.all, name, serverNow()), [book.all, name]);
+  return (
     <FilterChip
-      key={name}
       label={t(`filters.${name}`)}
-      options={choices[name]
+      options={choices
         .filter(
-          ({ value, onlyIfUsed }) => !onlyIfUsed || counts.has(value) || view[name].includes(value),
+          ({ value, onlyIfUsed }) => !onlyIfUsed || counts.has(value) || values.includes(value),
         )
         .map(({ value, label }) => ({
           value,
           label,
-          note: complete ? format.count(counts.get(value) ?? 0) : undefined,
+          note: book.complete ? format.count(counts.get(value) ?? 0) : undefined,
         }))}
-      values={view[name]}
-      onChange={(values) => onChange({ [name]: values })}
+      values={values}
+      onChange={(nextValues) => onChange({ [name]: nextValues })}
+    />
+  );
+});
+
+export function FilterChips({ contract, view, onChange }: FilterChipsProps): ReactNode {
+  const choices = useChoices(contract);
+  return FILTERS.map((name) => (
+    <LineFilterChip
+      key={name}
+      name={name}
+      choices={choices[name]}
+      book={contract.book}
+      // The constant empty array lets an unused filter skip rendering.
+      values={view[name].length > 0 ? view[name] : EVERY_LINE[name]}
+      onChange={onChange}
     />
   ));
 }

@@ -6,29 +6,30 @@ import { BarAction } from '@/components/shell';
 import { ImportAction } from '@/features/import';
 import { ExportAction } from '@/features/reports';
 import { useLayout } from '@/lib/layout';
+import type { Line } from '@domain/line';
 
 import { useStrings } from '../locales';
 
 interface HeaderActionsProps {
   /** The lines in view, in order. */
-  lineIds: string[];
+  lines: Line[];
   /** A phone's selection mode. A table needs none. */
   selecting: boolean;
   onSelecting: (selecting: boolean) => void;
 }
 
-export function HeaderActions({ lineIds, selecting, onSelecting }: HeaderActionsProps): ReactNode {
+export function HeaderActions({ lines, selecting, onSelecting }: HeaderActionsProps): ReactNode {
   const t = useStrings();
   const { wide } = useLayout();
   return (
     <>
       <ImportAction />
-      <ExportAction lineIds={lineIds} />
+      <ExportAction lines={lines} />
       {!wide && (
         <BarAction
           icon={selecting ? X : ListChecks}
           label={t(selecting ? 'select.stop' : 'select.start')}
-          disabled={!selecting && lineIds.length === 0}
+          disabled={!selecting && lines.length === 0}
           onPress={() => onSelecting(!selecting)}
         />
       )}

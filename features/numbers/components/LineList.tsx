@@ -6,10 +6,11 @@ import { usePullToRefresh } from '@/components/shell';
 import { Chip, ChipStrip, Column, Row, Text } from '@/components/ui';
 import { useCommonStrings } from '@/lib/i18n';
 import { useLayout } from '@/lib/layout';
+import type { Line } from '@domain/line';
 
 import { FLAGS } from '../filter';
 import { useStrings } from '../locales';
-import { lineKey, type Results, useTopOnNewView } from '../results';
+import { type Results, useTopOnNewView } from '../results';
 import { useSelection } from '../selection';
 import { EVERY_LINE, isNarrowed } from '../view';
 import { FilterChips } from './FilterChips';
@@ -18,6 +19,8 @@ import { NoMatch } from './NoMatch';
 import { SearchBox } from './SearchBox';
 import { SelectAll } from './SelectAll';
 import { SortButton } from './SortButton';
+
+const getLineKey = (line: Line): string => line.id;
 
 /** The lines on a phone, under their search and filters. */
 export function LineList({ selecting, ...results }: Results & { selecting: boolean }): ReactNode {
@@ -68,7 +71,7 @@ export function LineList({ selecting, ...results }: Results & { selecting: boole
           recycleItems
           data={matches}
           extraData={rowInputs}
-          keyExtractor={lineKey}
+          keyExtractor={getLineKey}
           estimatedItemSize={ITEM_HEIGHT}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"

@@ -1,6 +1,6 @@
 import { router, useIsFocused } from 'expo-router';
 import pickBy from 'lodash/pickBy';
-import { type ReactNode, useCallback } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SectionStack, type StackLayoutProps } from '@/components/shell';
@@ -8,6 +8,7 @@ import { LineDetailPanel } from '@/features/line-detail';
 import { useLayout } from '@/lib/layout';
 import type { Line } from '@domain/line';
 
+import { useOptimisticAddress } from '../use-optimistic-address';
 import type { Address } from '../use-view';
 import { NumbersScreen } from './NumbersScreen';
 
@@ -15,21 +16,19 @@ const LINE_ROUTE = '[id]/index';
 const TABLE_ROUTES = ['index', LINE_ROUTE];
 
 interface DeskProps {
-  address: Address;
+  routeAddress: Address;
   openId: string | undefined;
   inFront: boolean;
 }
 
-function TableAndDetail({ address, openId, inFront }: DeskProps): ReactNode {
+function TableAndDetail({ routeAddress, openId, inFront }: DeskProps): ReactNode {
+  const address = useOptimisticAddress(routeAddress);
   const { params } = address;
   const active = useIsFocused() && inFront;
-  const onOpen = useCallback(
-    ({ id }: Line) => {
-      if (id !== openId)
-        router.push({ pathname: '/numbers/[id]', params: { ...pickBy(params), id } });
-    },
-    [params, openId],
-  );
+  function onOpen({ id }: Line): void {
+    if (id !== openId)
+      router.push({ pathname: '/numbers/[id]', params: { ...pickBy(params), id } });
+  }
   const onClose = (): void =>
     router.dismissTo({ pathname: '/numbers', params: pickBy({ ...params, id: undefined }) });
 
@@ -53,7 +52,7 @@ function BesideStack({ state, descriptors, children }: StackLayoutProps): ReactN
     <>
       {navigation && (
         <TableAndDetail
-          address={{ params, setParams: navigation.setParams }}
+          routeAddress={{ params, setParams: navigation.setParams }}
           openId={route.name === LINE_ROUTE ? params.id : undefined}
           inFront={inFront}
         />

@@ -1,5 +1,5 @@
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 
 import { Screen } from '@/components/shell';
 import { Loaded } from '@/components/status';
@@ -16,7 +16,7 @@ import { LineList } from '../components/LineList';
 import { PastedNotice } from '../components/PastedNotice';
 import { SyncNotice } from '../components/SyncNotice';
 import { useStrings } from '../locales';
-import { lineKey, type Results } from '../results';
+import type { Results } from '../results';
 import {
   clearSelection,
   countSelected,
@@ -54,7 +54,6 @@ export function NumbersScreen({ address, table }: NumbersScreenProps): ReactNode
   const [view, changeView] = useView(address);
   const names = useNames(loadable.data);
   const matches = useMatches(book, view, names);
-  const matchIds = useMemo(() => matches.map(lineKey), [matches]);
 
   const selection = useSelection();
   const selectedIds = useSelectedIds(book);
@@ -135,7 +134,7 @@ export function NumbersScreen({ address, table }: NumbersScreenProps): ReactNode
       width="full"
       actions={
         hasLines && (
-          <HeaderActions lineIds={matchIds} selecting={selectMode} onSelecting={changeSelectMode} />
+          <HeaderActions lines={matches} selecting={selectMode} onSelecting={changeSelectMode} />
         )
       }
       footer={

@@ -7,6 +7,7 @@ import { useLayout } from '@/lib/layout';
 import { usePageTitle } from '@/lib/platform/use-page-title';
 
 import { useStrings } from '../locales';
+import { useOptimisticAddress } from '../use-optimistic-address';
 import type { Address } from '../use-view';
 import { NumbersScreen } from './NumbersScreen';
 
@@ -22,8 +23,8 @@ export function NumbersRoute(): ReactNode {
   // Not useLocalSearchParams, which would turn a typed "%20" into a space.
   const { params } = useRoute();
   const { setParams } = useNavigation<Pick<Address, 'setParams'>>();
-  if (useLayout().wide) return <PageTitle />;
-  return <NumbersScreen address={{ params: { ...params }, setParams }} />;
+  const address = useOptimisticAddress({ params: { ...params }, setParams });
+  return useLayout().wide ? <PageTitle /> : <NumbersScreen address={address} />;
 }
 
 export function LineRoute(): ReactNode {

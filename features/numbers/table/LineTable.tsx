@@ -1,11 +1,11 @@
-import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import FunnelX from 'lucide-react-native/icons/funnel-x';
-import { type ReactNode, useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, type TextInput, useWindowDimensions, View } from 'react-native';
 
 import { ChipStrip, Column, IconButton, Row } from '@/components/ui';
 import { useLanguage } from '@/lib/i18n';
 import { colors, radius, shadows, space } from '@/lib/theme';
+import { useStableCallback } from '@/lib/use-stable-callback';
 import type { Line } from '@domain/line';
 
 import { FilterChips } from '../components/FilterChips';
@@ -17,6 +17,7 @@ import { setSelected, useSelection } from '../selection';
 import { EVERY_LINE, FILTERS } from '../view';
 import { layOutTable, type TableLayout } from './columns';
 import { focusById } from './page-keys';
+import { RowViewport, type RowViewportHandle } from './RowViewport';
 import { TableHead } from './TableHead';
 import { rowId, TableRow } from './TableRow';
 import { TABLE_ID, useCursor } from './use-cursor';
@@ -25,11 +26,6 @@ import { useTableKeys } from './use-table-keys';
 
 const HEAD_ID = `${TABLE_ID}-head`;
 const ONE_LINE_OF_TOOLS = 760;
-/** Rows rendered outside the viewport. Each one adds to the latency of a search or a sort. */
-const OVERSCAN_ROW_COUNT = 1;
-
-/** Rows have one height and no state, so keying by index lets a new view update them in place. */
-const getRowKey = (_: Line, index: number): string => String(index);
 
 /** How the table stands to the detail beside it and to other screens. */
 export interface TablePlace {
@@ -63,7 +59,7 @@ export function LineTable({
   const toolsFit = useRoom(true) >= ONE_LINE_OF_TOOLS;
   const selection = useSelection();
   const search = useRef<TextInput>(null);
-  const list = useRef<LegendListRef>(null);
+  const list = useRef<RowViewportHandle>(null);
   const cursor = useCursor({ lines: matches, view, list });
   const [focused, setFocused] = useState(false);
 
@@ -79,32 +75,24 @@ export function LineTable({
     onClose: isOpen ? onClose : undefined,
   });
 
-  const { pointAt, select } = cursor;
-  const open = useCallback(
-    (line: Line) => {
-      pointAt(line);
-      onOpen(line);
-    },
-    [pointAt, onOpen],
-  );
+  const openLine = useStableCallback((line: Line) => {
+    cursor.pointAt(line);
+    onOpen(line);
+  });
   const ringedId = focused && cursor.byKeyboard ? cursor.line?.id : undefined;
-  const renderRow = useCallback(
-    ({ item, index }: { item: Line; index: number }) => (
-      <TableRow
-        line={item}
-        index={index}
-        layout={layout}
-        names={names}
-        selected={selection.has(item.id)}
-        open={item.id === openId}
-        ringed={item.id === ringedId}
-        onOpen={open}
-        onSelect={select}
-      />
-    ),
-    [layout, names, selection, openId, ringedId, open, select],
+  const renderRow = (line: Line, index: number): ReactNode => (
+    <TableRow
+      line={line}
+      index={index}
+      layout={layout}
+      names={names}
+      selected={selection.has(line.id)}
+      open={line.id === openId}
+      ringed={line.id === ringedId}
+      onOpen={openLine}
+      onSelect={cursor.select}
+    />
   );
-  const rowHeight = useCallback(() => layout.rowHeight, [layout.rowHeight]);
 
   return (
     <Column grow gap="md">
@@ -133,7 +121,7 @@ export function LineTable({
       <View style={styles.card}>
         <TableHead id={HEAD_ID} columns={layout.columns} {...results} />
         {matches.length === 0 && <NoMatch {...results} />}
-        <LegendList
+        <RowViewport
           ref={list}
           id={TABLE_ID}
           role="grid"
@@ -145,16 +133,9 @@ export function LineTable({
           tabIndex={0}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
-          recycleItems
-          showImmediately
-          data={matches}
-          extraData={renderRow}
-          renderItem={renderRow}
-          keyExtractor={getRowKey}
-          estimatedItemSize={layout.rowHeight}
-          drawDistance={layout.rowHeight * OVERSCAN_ROW_COUNT}
-          getFixedItemSize={rowHeight}
-          style={styles.rows}
+          lines={matches}
+          rowHeight={layout.rowHeight}
+          renderRow={renderRow}
         />
       </View>
     </Column>
@@ -173,6 +154,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     boxShadow: shadows.card,
   },
-  // The ring around the current row shows the table's focus.
-  rows: { flex: 1, outlineWidth: 0 },
 });

@@ -1,6 +1,6 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, Text, Touchable } from '@/components/ui';
@@ -11,8 +11,47 @@ import { currencyName } from '@domain/money';
 import { SelectAll } from '../components/SelectAll';
 import { useStrings } from '../locales';
 import type { Results } from '../results';
+import type { ChangeView } from '../use-view';
 import { sortBy } from '../view';
 import { type TableColumn, TICK_WIDTH } from './columns';
+
+interface ColumnHeaderProps {
+  column: TableColumn;
+  /** Undefined unless the table is sorted by this column. */
+  direction: 'ascending' | 'descending' | undefined;
+  changeView: ChangeView;
+}
+
+const ColumnHeader = memo(function ColumnHeader({
+  column: { key, width },
+  direction,
+  changeView,
+}: ColumnHeaderProps): ReactNode {
+  const title = useStrings()(`columns.${key}`);
+  const currency = currencyName(useLanguage());
+  const nextSort = direction ? { key, descending: direction === 'ascending' } : sortBy(key);
+  return (
+    <View role="columnheader" aria-sort={direction} style={{ width }}>
+      <Touchable
+        feedback="tint"
+        onPress={() => changeView({ sort: nextSort })}
+        style={[styles.sorter, key === 'spend' && styles.fromEnd]}
+      >
+        <Text
+          variant="label"
+          color="navy"
+          numberOfLines={2}
+          align={key === 'spend' ? 'right' : undefined}
+        >
+          {key === 'spend' ? `${title}, ${currency}` : title}
+        </Text>
+        {direction && (
+          <Icon glyph={direction === 'descending' ? ArrowDown : ArrowUp} size={14} color="accent" />
+        )}
+      </Touchable>
+    </View>
+  );
+});
 
 interface TableHeadProps extends Results {
   id: string;
@@ -27,9 +66,7 @@ export function TableHead({
   view,
   changeView,
 }: TableHeadProps): ReactNode {
-  const t = useStrings();
-  const currency = currencyName(useLanguage());
-  const { key: sortedBy, descending } = view.sort;
+  const direction = view.sort.descending ? 'descending' : 'ascending';
   return (
     <View id={id} role="row" aria-rowindex={1} style={styles.head}>
       <View role="cell">
@@ -40,36 +77,14 @@ export function TableHead({
           style={styles.tick}
         />
       </View>
-      {columns.map(({ key, width }) => {
-        const sorted = key === sortedBy;
-        const title = t(`columns.${key}`);
-        return (
-          <View
-            key={key}
-            role="columnheader"
-            aria-sort={sorted ? (descending ? 'descending' : 'ascending') : undefined}
-            style={{ width }}
-          >
-            <Touchable
-              feedback="tint"
-              onPress={() =>
-                changeView({ sort: sorted ? { key, descending: !descending } : sortBy(key) })
-              }
-              style={[styles.sorter, key === 'spend' && styles.fromEnd]}
-            >
-              <Text
-                variant="label"
-                color="navy"
-                numberOfLines={2}
-                align={key === 'spend' ? 'right' : undefined}
-              >
-                {key === 'spend' ? `${title}, ${currency}` : title}
-              </Text>
-              {sorted && <Icon glyph={descending ? ArrowDown : ArrowUp} size={14} color="accent" />}
-            </Touchable>
-          </View>
-        );
-      })}
+      {columns.map((column) => (
+        <ColumnHeader
+          key={column.key}
+          column={column}
+          direction={column.key === view.sort.key ? direction : undefined}
+          changeView={changeView}
+        />
+      ))}
     </View>
   );
 }

@@ -1,16 +1,19 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { Column, Row, Text } from '@/components/ui';
+import { Column, Row, Text, type TextProps } from '@/components/ui';
 import { lineName, StatusBadge } from '@/features/lines';
 import type { Format } from '@/lib/i18n';
-import { type ColorName, space } from '@/lib/theme';
+import { space } from '@/lib/theme';
 import type { Line } from '@domain/line';
 import { formatPhone } from '@domain/phone';
 
 import type { TableColumn } from './columns';
 import { PendingMark, Spend } from '../components/LineMarks';
 import type { Names } from '../sort';
+
+const LABEL_PROPS = { variant: 'strong', color: 'text' } as const;
+const NO_LABEL_PROPS = { variant: 'body', color: 'muted' } as const;
 
 interface RowData {
   line: Line;
@@ -38,15 +41,22 @@ function LabelOverNumber({ line }: { line: Line }): ReactNode {
   );
 }
 
+interface CellProps {
+  width: number;
+}
+
+// Cells are memoized: most columns have few values, so a reused row keeps many of its cells.
+
 /** The Text is the cell itself, which saves a View in most columns of every row. */
-function renderTextCell(
-  { key, width }: TableColumn,
-  text: string | null,
-  color: ColorName = 'muted',
-): ReactNode {
+const TextCell = memo(function TextCell({
+  width,
+  text,
+  color = 'muted',
+  ...props
+}: CellProps & Pick<TextProps, 'color' | 'variant'> & { text: string | null }): ReactNode {
   return (
     <Text
-      key={key}
+      {...props}
       role="cell"
       color={color}
       numberOfLines={1}
@@ -55,58 +65,73 @@ function renderTextCell(
       {text ?? '—'}
     </Text>
   );
-}
+});
 
-function renderViewCell({ key, width }: TableColumn, children: ReactNode): ReactNode {
+function ViewCell({ width, style, children }: CellProps & ViewProps): ReactNode {
   return (
-    <View
-      key={key}
-      role="cell"
-      style={[styles.viewCell, key === 'spend' && styles.lastCell, { width }]}
-    >
+    <View role="cell" style={[styles.viewCell, style, { width }]}>
       {children}
     </View>
   );
 }
 
-function renderLabel(line: Line): ReactNode {
+const StatusCell = memo(function StatusCell({
+  width,
+  status,
+}: CellProps & Pick<Line, 'status'>): ReactNode {
   return (
-    <>
-      <Text
-        variant={line.label ? 'strong' : 'body'}
-        color={line.label ? 'text' : 'muted'}
-        numberOfLines={1}
-      >
+    <ViewCell width={width}>
+      <StatusBadge status={status} />
+    </ViewCell>
+  );
+});
+
+function LabelCell({ width, line }: CellProps & { line: Line }): ReactNode {
+  const textProps = line.label ? LABEL_PROPS : NO_LABEL_PROPS;
+  if (line.pending.length === 0) return <TextCell {...textProps} width={width} text={line.label} />;
+  return (
+    <ViewCell width={width}>
+      <Text {...textProps} numberOfLines={1}>
         {line.label ?? '—'}
       </Text>
       <PendingMark line={line} />
-    </>
+    </ViewCell>
   );
 }
 
 export function renderCell(
-  column: TableColumn,
+  { key, width }: TableColumn,
   { line, names, format, stacked }: RowData,
 ): ReactNode {
-  switch (column.key) {
+  switch (key) {
     case 'number':
-      if (stacked) return renderViewCell(column, <LabelOverNumber line={line} />);
-      return renderTextCell(column, formatPhone(line.msisdn), 'text');
+      return stacked ? (
+        <ViewCell key={key} width={width}>
+          <LabelOverNumber line={line} />
+        </ViewCell>
+      ) : (
+        <TextCell key={key} width={width} text={formatPhone(line.msisdn)} color="text" />
+      );
     case 'label':
-      return renderViewCell(column, renderLabel(line));
+      return <LabelCell key={key} width={width} line={line} />;
     case 'costCentre':
-      return renderTextCell(column, line.costCentre);
+      return <TextCell key={key} width={width} text={line.costCentre} />;
     case 'tariff':
-      return renderTextCell(column, names.tariff(line.tariffId));
+      return <TextCell key={key} width={width} text={names.tariff(line.tariffId)} />;
     case 'account':
-      return renderTextCell(column, names.account(line.accountId));
-    case 'lastUsed':
-      if (line.lastUsedAt === null) return renderTextCell(column, null);
-      return renderTextCell(column, format.date(line.lastUsedAt, 'numericDate'));
+      return <TextCell key={key} width={width} text={names.account(line.accountId)} />;
+    case 'lastUsed': {
+      const text = line.lastUsedAt === null ? null : format.date(line.lastUsedAt, 'numericDate');
+      return <TextCell key={key} width={width} text={text} />;
+    }
     case 'status':
-      return renderViewCell(column, <StatusBadge status={line.status} />);
+      return <StatusCell key={key} width={width} status={line.status} />;
     case 'spend':
-      return renderViewCell(column, <Spend bare line={line} />);
+      return (
+        <ViewCell key={key} width={width} style={styles.lastCell}>
+          <Spend bare line={line} />
+        </ViewCell>
+      );
   }
 }
 

@@ -1,12 +1,13 @@
-import type { LegendListRef } from '@legendapp/list/react-native';
 import clamp from 'lodash/clamp';
-import { type RefObject, useCallback, useRef, useState } from 'react';
+import { type RefObject, useRef, useState } from 'react';
 
+import { useStableCallback } from '@/lib/use-stable-callback';
 import type { Line } from '@domain/line';
 
 import { setSelected } from '../selection';
 import type { NumbersView } from '../view';
 import { focusById } from './page-keys';
+import type { RowViewportHandle } from './RowViewport';
 
 export const TABLE_ID = 'numbers-table';
 
@@ -25,7 +26,7 @@ export interface Cursor {
 interface CursorOptions {
   lines: Line[];
   view: NumbersView;
-  list: RefObject<LegendListRef | null>;
+  list: RefObject<RowViewportHandle | null>;
 }
 
 function between(lines: Line[], from: number, to: number): Line[] {
@@ -48,23 +49,17 @@ export function useCursor({ lines, view, list }: CursorOptions): Cursor {
       )
     : 0;
 
-  const moveTo = useCallback(
-    ({ id }: Line, byKeyboard = false) => {
-      anchorId.current = id;
-      setPlace({ id, view, byKeyboard });
-      focusById(TABLE_ID);
-    },
-    [view],
-  );
+  const moveTo = useStableCallback(({ id }: Line, byKeyboard: boolean = false) => {
+    anchorId.current = id;
+    setPlace({ id, view, byKeyboard });
+    focusById(TABLE_ID);
+  });
 
-  const select = useCallback<Cursor['select']>(
-    (line, selected, asRange) => {
-      const anchor = asRange ? lines.findIndex(({ id }) => id === anchorId.current) : -1;
-      setSelected(anchor < 0 ? [line] : between(lines, anchor, lines.indexOf(line)), selected);
-      moveTo(line);
-    },
-    [lines, moveTo],
-  );
+  const select = useStableCallback((line: Line, selected: boolean, asRange: boolean) => {
+    const anchor = asRange ? lines.findIndex(({ id }) => id === anchorId.current) : -1;
+    setSelected(anchor < 0 ? [line] : between(lines, anchor, lines.indexOf(line)), selected);
+    moveTo(line);
+  });
 
   function step(rows: number, selecting = false): void {
     const next = clamp(index + rows, 0, lines.length - 1);
@@ -72,7 +67,7 @@ export function useCursor({ lines, view, list }: CursorOptions): Cursor {
     if (!line) return;
     if (selecting) setSelected(between(lines, index, next), true);
     moveTo(line, true);
-    void list.current?.scrollIndexIntoView({ index: next, animated: false });
+    list.current?.scrollRowIntoView(next);
   }
 
   return {

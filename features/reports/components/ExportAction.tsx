@@ -7,6 +7,7 @@ import { Button, Notice, Sheet, SkeletonRows, Text } from '@/components/ui';
 import { useToday, useWrite } from '@/lib/data';
 import { useCommonStrings, useLanguage } from '@/lib/i18n';
 import { MAX_LINES_A_BATCH } from '@domain/change';
+import type { Line } from '@domain/line';
 import { presetPeriod } from '@domain/period';
 import type { ReportFormat } from '@domain/report';
 
@@ -17,8 +18,9 @@ import { FormatCards } from './FormatChoice';
 import { Outcome } from './Outcome';
 import { ReportHeading } from './ReportHeading';
 
-interface ExportProps {
+interface ExportSheetProps {
   lineIds: string[];
+  onClose: () => void;
 }
 
 function Exported({ id }: { id: string }): ReactNode {
@@ -38,7 +40,7 @@ function Exported({ id }: { id: string }): ReactNode {
   );
 }
 
-function ExportSheet({ lineIds, onClose }: ExportProps & { onClose: () => void }): ReactNode {
+function ExportSheet({ lineIds, onClose }: ExportSheetProps): ReactNode {
   const t = useStrings();
   const common = useCommonStrings();
   const language = useLanguage();
@@ -79,7 +81,7 @@ function ExportSheet({ lineIds, onClose }: ExportProps & { onClose: () => void }
 }
 
 /** Builds the register of these lines without leaving their list. */
-export function ExportAction({ lineIds }: ExportProps): ReactNode {
+export function ExportAction({ lines }: { lines: Line[] }): ReactNode {
   const t = useStrings();
   // Fixed at the tap: the list may empty behind the sheet, and no lines would mean all of them.
   const [chosen, setChosen] = useState<string[]>();
@@ -88,8 +90,8 @@ export function ExportAction({ lineIds }: ExportProps): ReactNode {
       <BarAction
         icon={Download}
         label={t('export.title')}
-        disabled={lineIds.length === 0}
-        onPress={() => setChosen(lineIds)}
+        disabled={lines.length === 0}
+        onPress={() => setChosen(lines.map(({ id }) => id))}
       />
       {chosen && <ExportSheet lineIds={chosen} onClose={() => setChosen(undefined)} />}
     </>
