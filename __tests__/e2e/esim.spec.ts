@@ -6,6 +6,7 @@ import { ageCodes, EID, installEsims } from '@/dev/fixtures/esim';
 import { formatEid } from '@domain/esim';
 import { formatPhone } from '@domain/phone';
 
+import { apiAs } from '../support/api';
 import { button, expect, expectFinished, openAs, shown, test } from '../support/browser';
 
 const eidField = (page) => page.getByRole('textbox', { name: 'EID' });
@@ -97,4 +98,18 @@ test('an eSIM is refused, issued, left to expire, issued again and installed @ph
   await expectFinished(page, 'esim-installed');
   await page.getByRole('link', { name: 'Back to the number' }).click();
   await expect(page.getByRole('link', { name: 'Move eSIM' })).toBeVisible();
+});
+
+test('the text code stays usable when the QR chunk fails to download @phone', async ({ page }) => {
+  const company = await createCompany();
+  const [line] = company.lines;
+  const api = await apiAs(company.email);
+  await api.write('createEsim', { lineId: line.id, eid: EID });
+  await settlePending(company);
+  await page.route('**/QrCode-*.js', (route) => route.abort());
+
+  await openAs(page, company.email, `/numbers/${line.id}/esim`);
+
+  await expect(shown(page, 'The QR code did not load')).toBeVisible();
+  await expect(shown(page, /^LPA:1\$/)).toBeVisible();
 });

@@ -40,6 +40,7 @@ export const useStrings = defineStrings('esim', {
     states: { pending: 'Pending', ready: 'Ready', installed: 'Installed', expired: 'Expired' },
     code: {
       picture: 'QR code of the eSIM',
+      pictureUnavailable: 'The QR code did not load. Enter the code by hand, or reload the page.',
       scan: 'On the device, join Wi-Fi, choose Add eSIM in the mobile network settings and scan this code.',
       timeLeft: 'Time left',
       secret: 'Show this code only to the person who uses the number.',
@@ -116,6 +117,7 @@ export const useStrings = defineStrings('esim', {
     },
     code: {
       picture: 'QR-код eSIM',
+      pictureUnavailable: 'QR-код не завантажився. Введіть код вручну або оновіть сторінку.',
       scan: 'Підключіть пристрій до Wi-Fi, виберіть «Додати eSIM» у налаштуваннях мережі та зіскануйте цей код.',
       timeLeft: 'Діє ще',
       secret: 'Показуйте цей код лише тому, хто користується номером.',

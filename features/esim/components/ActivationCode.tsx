@@ -1,5 +1,4 @@
 import { lazy, type ReactNode, Suspense } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Countdown } from '@/components/status';
 import {
@@ -11,15 +10,20 @@ import {
   Notice,
   Section,
   Skeleton,
-  Text,
 } from '@/components/ui';
-import { colors } from '@/lib/theme';
 import { splitActivationCode } from '@domain/esim';
 
 import { useStrings } from '../locales';
 
-const QRCode = lazy(() => import('react-native-qrcode-svg'));
 const QR_CODE_SIZE = 248;
+
+function QrCodeUnavailable(): ReactNode {
+  const t = useStrings();
+  return <Notice text={t('code.pictureUnavailable')} />;
+}
+
+// On the web this is a separate download, and the text code must stay usable if it fails.
+const QrCode = lazy(() => import('./QrCode').catch(() => ({ default: QrCodeUnavailable })));
 
 interface ActivationCodeProps {
   code: string;
@@ -35,19 +39,8 @@ export function ActivationCode({ code, secondsLeft, children }: ActivationCodePr
       <>
         <Card>
           <Suspense fallback={<Skeleton height={QR_CODE_SIZE} />}>
-            <View accessible role="img" aria-label={t('code.picture')} style={styles.picture}>
-              <QRCode
-                value={code}
-                size={QR_CODE_SIZE}
-                quietZone={24}
-                color={colors.navy}
-                backgroundColor={colors.card}
-              />
-            </View>
+            <QrCode code={code} size={QR_CODE_SIZE} />
           </Suspense>
-          <Text color="muted" align="center">
-            {t('code.scan')}
-          </Text>
           <Divider />
           <Countdown label={t('code.timeLeft')} seconds={secondsLeft} />
         </Card>
@@ -66,7 +59,3 @@ export function ActivationCode({ code, secondsLeft, children }: ActivationCodePr
     </Columns>
   );
 }
-
-const styles = StyleSheet.create({
-  picture: { alignSelf: 'center' },
-});
