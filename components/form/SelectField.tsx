@@ -82,12 +82,13 @@ export function SelectField<Value extends string>({
   const [open, setOpen] = useState(false);
   const [search, setSearch] = useState('');
   const chosen = options.find((option) => option.value === value);
+  const isSearchable = options.length >= SEARCH_FROM;
   return (
     <>
       <SelectButton {...field} text={chosen?.label} onPress={() => setOpen(true)} />
       {open && (
-        <Sheet title={field.label} onClose={() => setOpen(false)}>
-          {options.length >= SEARCH_FROM && (
+        <Sheet title={field.label} fullHeight={isSearchable} onClose={() => setOpen(false)}>
+          {isSearchable && (
             <SearchField label={t('find')} value={search} onChangeText={setSearch} />
           )}
           <Column role="radiogroup" aria-label={field.label}>

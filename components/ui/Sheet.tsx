@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -14,6 +14,8 @@ import { Notice } from './Notice';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
+const CONTENT_PADDING = space.sm;
+
 export interface SheetProps {
   title: string;
   subtitle?: string;
@@ -24,6 +26,8 @@ export interface SheetProps {
   dirty?: boolean;
   /** The dialog's width on a wide screen. */
   width?: number;
+  /** For a searchable list, so that the search field does not move as the matches change. */
+  fullHeight?: boolean;
   children?: ReactNode;
 }
 
@@ -35,6 +39,7 @@ export function Sheet({
   footer,
   dirty,
   width = sizes.dialog,
+  fullHeight,
   children,
 }: SheetProps): ReactNode {
   const t = useCommonStrings();
@@ -44,6 +49,16 @@ export function Sheet({
   const [asking, setAsking] = useState(false);
   const dismiss = (): void => (dirty ? setAsking(true) : onClose());
   const sides = { paddingHorizontal: narrow ? space.lg : space.xl };
+
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isScrollable = contentHeight - viewportHeight > CONTENT_PADDING;
+
+  // A new `title` is a new step, which must not inherit the previous step's scroll offset.
+  const scrollRef = useRef<ScrollView>(null);
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [title]);
 
   const question = (
     <>
@@ -78,12 +93,13 @@ export function Sheet({
         <View
           style={[
             styles.sheet,
+            fullHeight && styles.fullHeight,
             wide
               ? [styles.dialog, { maxWidth: width }]
               : { paddingBottom: insets.bottom + space.lg },
           ]}
         >
-          <Row top style={[styles.header, sides]}>
+          <Row top style={[styles.header, sides, isScrollable && styles.scrollEdge]}>
             <Column grow style={styles.titles}>
               <Text variant="bar" color="navy" level={2}>
                 {title}
@@ -97,15 +113,18 @@ export function Sheet({
             <IconButton icon={X} label={t('close')} onPress={dismiss} style={styles.close} />
           </Row>
           <ScrollView
+            ref={scrollRef}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
-            style={styles.body}
+            style={[styles.body, fullHeight && styles.fullHeight]}
             contentContainerStyle={[styles.content, sides]}
+            onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+            onContentSizeChange={(_, height) => setContentHeight(height)}
           >
             {children}
           </ScrollView>
           {(asking || footer) && (
-            <Column gap="sm" style={[styles.footer, sides]}>
+            <Column gap="sm" style={[styles.footer, sides, isScrollable && styles.scrollEdge]}>
               {asking ? question : footer}
             </Column>
           )}
@@ -133,10 +152,17 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     boxShadow: shadows.raised,
   },
-  header: { paddingTop: space.md, paddingBottom: space.sm },
+  header: {
+    paddingTop: space.md,
+    paddingBottom: space.sm,
+    borderBottomWidth: 1,
+    borderColor: 'transparent',
+  },
   titles: { paddingTop: space.sm + 2, gap: 2 },
   close: { marginRight: -space.md },
   body: { flexGrow: 0, outlineOffset: -2 },
-  content: { gap: space.lg, paddingVertical: space.sm },
-  footer: { paddingTop: space.md },
+  content: { gap: space.lg, paddingVertical: CONTENT_PADDING },
+  footer: { paddingTop: space.md, borderTopWidth: 1, borderColor: 'transparent' },
+  scrollEdge: { borderColor: colors.divider },
+  fullHeight: { flexGrow: 1 },
 });

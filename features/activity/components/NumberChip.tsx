@@ -68,6 +68,7 @@ export function NumberChip({ lineId, onChange }: NumberChipProps): ReactNode {
       />
       {open && (
         <Sheet
+          fullHeight
           title={name}
           onClose={() => setOpen(false)}
           footer={

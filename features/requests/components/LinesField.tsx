@@ -78,8 +78,9 @@ export function LinesField({ label, error, value, onChange }: LinesFieldProps): 
       />
       {open && (
         <Sheet
+          fullHeight
           title={label}
-          subtitle={chosen.length > 0 ? count : undefined}
+          subtitle={count}
           footer={<Button label={common('done')} onPress={close} />}
           onClose={close}
         >
