@@ -45,7 +45,7 @@ test('a bulk change is previewed, followed line by line, and its failures are re
   await expectFinished(page, 'batch');
 
   await button(batch, 'Retry failed').click();
-  await expect(sheet(page)).toContainText('Applies to 2 numbersMonthly difference+300.00 UAH');
+  await expect(sheet(page)).toContainText('Monthly difference+300.00 UAHApplies to 2 numbers');
   await finish(page);
   expect(await settlePending(company)).toHaveLength(2);
   await expect(batch).toContainText('2 of 2 done');

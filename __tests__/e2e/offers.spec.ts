@@ -50,6 +50,9 @@ test('an offer is activated on eligible lines, refused, retried and shown on its
     /Monthly difference\+210\.00.+One-time fee20\.00/,
   );
   await expectFinished(page, 'offer-confirm');
+  await expect(sheet(page), 'the total precedes the conditions').toContainText(
+    /Monthly difference.+The usual fee applies afterwards/,
+  );
   await button(page, 'Confirm').click();
 
   await expect(shown(page, '2 numbers are waiting for the operator')).toBeVisible();

@@ -33,7 +33,7 @@ export function RetryFailed({ batch, change }: { batch: Batch; change: Edit }): 
         />
       )}
       <ReviewSheet
-        title={t('retry')}
+        title={t('retryQuestion')}
         flow={flow}
         catalogue={batch.catalogue}
         renderReach={(proposal) => <Reach proposal={proposal} />}

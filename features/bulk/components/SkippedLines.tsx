@@ -14,6 +14,14 @@ export function SkippedLines({ skipped }: Pick<ChangePreview, 'skipped'>): React
   const format = useFormat();
   const groups = Object.entries(skipped).sort(([, a], [, b]) => b.length - a.length);
   if (groups.length === 0) return null;
+
+  function describeReason(reason: string): string {
+    if (reason === 'not_found') return t('notOnContract');
+    // The error text advises resuming, which is wrong when the change itself is a suspension.
+    if (reason === 'line_suspended') return t('suspended');
+    return format.error(reason);
+  }
+
   return (
     <Divided>
       {groups.map(([reason, lineIds]) => (
@@ -22,7 +30,7 @@ export function SkippedLines({ skipped }: Pick<ChangePreview, 'skipped'>): React
           icon={CircleMinus}
           iconColor="warning"
           title={t('skipped', { count: lineIds.length })}
-          subtitle={reason === 'not_found' ? t('notOnContract') : format.error(reason)}
+          subtitle={describeReason(reason)}
           lineIds={lineIds}
         />
       ))}

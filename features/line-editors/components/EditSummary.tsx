@@ -44,7 +44,9 @@ export function EditSummary({ edit, catalogue, line }: EditSummaryProps): ReactN
           key={service.id}
           title={format.pick(service.name)}
           subtitle={(type === 'service' || service.fee > 0) && fee(service)}
-          value={t(`${type}.${toggles[service.id] ? 'on' : 'off'}`)}
+          value={
+            <Badge tone="neutral" label={t(`${type}.${toggles[service.id] ? 'on' : 'off'}`)} />
+          }
         />
       ));
   }

@@ -24,18 +24,18 @@ export function Review({ proposal, catalogue, line, children }: ReviewProps): Re
   const { edit, accepted, price } = proposal;
   // The catalogue does not say what a suspended line is charged, and 0.00 would be a guess.
   const priced = edit.type !== 'suspend' && edit.type !== 'resume';
+  const createsOperations = edit.type !== 'notes' && accepted > 0;
   return (
     <>
       <EditSummary edit={edit} catalogue={catalogue} line={line} />
+      {/* Above `children`, which can fill a small screen. */}
+      {createsOperations && priced && <PriceSummary price={price} />}
+      {createsOperations && <EndedOffers proposal={proposal} catalogue={catalogue} />}
       {children}
-      {edit.type !== 'notes' && accepted > 0 && (
-        <>
-          <EndedOffers proposal={proposal} catalogue={catalogue} />
-          {priced && <PriceSummary price={price} />}
-          <Text variant="caption" color="muted">
-            {t('takesEffect')} {t(priced ? 'taxesIncluded' : 'byContract')}
-          </Text>
-        </>
+      {createsOperations && (
+        <Text variant="caption" color="muted">
+          {t('takesEffect')} {t(priced ? 'taxesIncluded' : 'byContract')}
+        </Text>
       )}
     </>
   );

@@ -87,9 +87,9 @@ export function Activation({ offer, catalogue, book, skipped }: ActivationProps)
         catalogue={catalogue}
         renderReach={(proposal) => (
           <>
+            <Reach proposal={proposal} />
             <OfferPrice offer={offer} catalogue={catalogue} />
             <OfferConditions offer={offer} catalogue={catalogue} />
-            <Reach proposal={proposal} />
           </>
         )}
       />
