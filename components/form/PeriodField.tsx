@@ -1,6 +1,6 @@
 import CalendarDays from 'lucide-react-native/icons/calendar';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useToday } from '@/lib/data';
 import { useCommonStrings, useFormat } from '@/lib/i18n';
@@ -20,6 +20,8 @@ import { TextField, PUNCTUATED_NUMBER_KEYBOARD } from './TextField';
 
 type End = keyof Period;
 const ENDS: End[] = ['from', 'to'];
+/** Below this window height, a calendar under the presets and both fields opens off screen. */
+const MIN_FULL_FORM_HEIGHT = 700;
 
 interface PeriodFieldProps {
   /** The field keeps what is typed. To set it afresh, give it a new `key`. */
@@ -45,6 +47,9 @@ export function PeriodField({ initial, onChange, earliest = '' }: PeriodFieldPro
   const [typed, setTyped] = useState(spellBoth(initial));
   const [typing, setTyping] = useState<End | null>(null);
   const [picking, setPicking] = useState<End | null>(null);
+  const { height } = useWindowDimensions();
+  const isCollapsed = picking !== null && height < MIN_FULL_FORM_HEIGHT;
+  const visibleEnds = isCollapsed ? [picking] : ENDS;
 
   function problemWith(period: Period): string | null {
     if (period.from < earliest) return t('period.tooEarly', { date: spell(earliest) });
@@ -66,14 +71,16 @@ export function PeriodField({ initial, onChange, earliest = '' }: PeriodFieldPro
 
   return (
     <Column gap="sm">
-      <ChipChoice
-        label={t('period.title')}
-        options={presets.map((value) => ({ value, label: t(`period.${value}`) }))}
-        value={period ? presetOf(period, today) : undefined}
-        onChange={(preset) => edit(spellBoth(presetPeriod(preset, today)))}
-      />
+      {!isCollapsed && (
+        <ChipChoice
+          label={t('period.title')}
+          options={presets.map((value) => ({ value, label: t(`period.${value}`) }))}
+          value={period ? presetOf(period, today) : undefined}
+          onChange={(preset) => edit(spellBoth(presetPeriod(preset, today)))}
+        />
+      )}
       <Row top wrap gap="md">
-        {ENDS.map((end) => (
+        {visibleEnds.map((end) => (
           <TextField
             key={end}
             label={t(`period.${end}`)}
@@ -117,5 +124,5 @@ export function PeriodField({ initial, onChange, earliest = '' }: PeriodFieldPro
 }
 
 const styles = StyleSheet.create({
-  end: { flexGrow: 1, flexBasis: 160 },
+  end: { flexGrow: 1, flexBasis: 156 },
 });

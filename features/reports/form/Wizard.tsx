@@ -87,12 +87,12 @@ export function Wizard({ form, firstStep }: { form: ReportForm; firstStep: Step 
       )}
       {step === 'format' && (
         <>
-          <Card>
-            <RequestHeading {...form} />
-          </Card>
           <Section title={t('form.whichFile')}>
             <FileFields control={control} />
           </Section>
+          <Card>
+            <RequestHeading {...form} />
+          </Card>
         </>
       )}
       {step === 'period' && (
