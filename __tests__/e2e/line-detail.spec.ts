@@ -126,7 +126,7 @@ test('acceptance 5: forwarding refuses the line’s own number, and what is not 
   await toggle(page, 'When unreachable').click();
   await toggle(page, 'When no answer').click();
   await sheet(page).getByLabel('When no answer, forward to').fill('050 123 45 67');
-  await sheet(page).getByRole('radio', { name: '15 s' }).click();
+  await sheet(page).getByRole('radio', { name: '15' }).click();
   await expectFinished(page, 'forwarding');
   await finish(page, 'Save');
   expect(await payloads(company)).toEqual([

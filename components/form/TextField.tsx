@@ -68,6 +68,7 @@ export function TextField({
           round && styles.round,
           focused && styles.focused,
           Boolean(error) && styles.invalid,
+          focused && Boolean(error) && styles.invalidFocused,
         ]}
       >
         <TextInput
@@ -123,6 +124,7 @@ const styles = StyleSheet.create({
   round: { borderRadius: radius.card, paddingLeft: space.sm, paddingRight: 2 },
   focused: { borderColor: colors.navy, boxShadow: `0 0 0 3px ${colors.onNavyMuted}` },
   invalid: { borderColor: colors.danger },
+  invalidFocused: { boxShadow: `0 0 0 3px ${colors.onNavyDanger}` },
   input: {
     flex: 1,
     minWidth: 0,

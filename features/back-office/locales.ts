@@ -54,7 +54,7 @@ export const useStrings = defineStrings('backOffice', {
       empty: 'Змін в очікуванні немає',
       emptyHint: 'Зміни, які замовляють ваші компанії, залишаються тут, доки їх не опрацюють.',
       monthly: '{{amount}} на місяць',
-      once: '{{amount}} разово',
+      once: '{{amount}} одноразово',
       oneByOne: 'Опрацювати окремо',
       left: 'В обробці {{pending, number}} із {{total, number}}',
       reason: 'Причина',

@@ -11,6 +11,7 @@ import { CopyFact, Divided, Icon, ListCard, ListRow, Sheet, Text } from '@/compo
 import { useFormat } from '@/lib/i18n';
 import { useLayout } from '@/lib/layout';
 import { type Account, bankDetailsSchema } from '@domain/account';
+import { groupCharacters } from '@domain/text';
 
 import { useStrings } from '../locales';
 import { ThresholdSheet } from './ThresholdSheet';
@@ -84,7 +85,12 @@ export function AccountTerms({ account }: { account: Account }): ReactNode {
           <Text color="muted">{t('topUp.lead')}</Text>
           <Divided>
             {bankDetailsSchema.keyof().options.map((field) => (
-              <CopyFact key={field} name={t(`topUp.${field}`)} value={bankDetails[field]} />
+              <CopyFact
+                key={field}
+                name={t(`topUp.${field}`)}
+                value={field === 'iban' ? groupCharacters(bankDetails.iban) : bankDetails[field]}
+                copy={bankDetails[field]}
+              />
             ))}
           </Divided>
         </Sheet>

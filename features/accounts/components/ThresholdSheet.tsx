@@ -4,8 +4,8 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { FormField, PUNCTUATED_NUMBER_KEYBOARD } from '@/components/form';
-import { ConfirmSheet } from '@/components/status';
-import { Text } from '@/components/ui';
+import { TaskButton } from '@/components/status';
+import { Sheet, Text } from '@/components/ui';
 import { useOnline, useWrite } from '@/lib/data';
 import { useCommonStrings, useFormat } from '@/lib/i18n';
 import { showToast } from '@/lib/toast';
@@ -40,13 +40,11 @@ export function ThresholdSheet({ account, onClose }: ThresholdSheetProps): React
     void handleSubmit(({ threshold }) => save.run({ accountId: account.id, threshold }))();
 
   return (
-    <ConfirmSheet
+    <Sheet
       title={t('threshold.title')}
       subtitle={t('account', { number: formatAccountNumber(account.accountNumber) })}
-      task={save}
       dirty={formState.isDirty}
-      confirmLabel={common('save')}
-      onConfirm={submit}
+      footer={<TaskButton task={save} label={common('save')} onPress={submit} />}
       onClose={onClose}
     >
       <Text color="muted">{t('threshold.lead')}</Text>
@@ -58,6 +56,6 @@ export function ThresholdSheet({ account, onClose }: ThresholdSheetProps): React
         keyboardType={PUNCTUATED_NUMBER_KEYBOARD}
         onSubmitEditing={online ? submit : undefined}
       />
-    </ConfirmSheet>
+    </Sheet>
   );
 }

@@ -42,7 +42,7 @@ export function IssuedSheet({ document, onClose }: IssuedSheetProps): ReactNode 
           />
         }
       >
-        <Text>{t('withdraw.effect', { company: companyName })}</Text>
+        <Text color="muted">{t('withdraw.effect', { company: companyName })}</Text>
       </Sheet>
     );
   }

@@ -7,7 +7,7 @@ import { FormField } from '@/components/form';
 import { Countdown, TaskButton, TaskStatus } from '@/components/status';
 import { Button, Notice, Sheet, Text } from '@/components/ui';
 import { useCoordinator } from '@/context/session';
-import { useSecondsLeft, useWrite } from '@/lib/data';
+import { useOnline, useSecondsLeft, useWrite } from '@/lib/data';
 import { useFormat } from '@/lib/i18n';
 import { showToast } from '@/lib/toast';
 import { type DocumentDetail, signConfirmationSchema } from '@domain/document';
@@ -24,6 +24,7 @@ interface SignSheetProps {
 export function SignSheet({ document, onClose }: SignSheetProps): ReactNode {
   const t = useStrings();
   const format = useFormat();
+  const online = useOnline();
   const { email, company } = useCoordinator();
   const { signing } = document;
   const codeSeconds = useSecondsLeft(signing.codeExpiresAt);
@@ -51,7 +52,7 @@ export function SignSheet({ document, onClose }: SignSheetProps): ReactNode {
         {(signing.codeExpiresAt ?? confirming.error) && (
           <Notice tone="warning" text={t('errors.sign_code_expired')} />
         )}
-        <Text>{t('sign.lead', { email, company: company.name })}</Text>
+        <Text color="muted">{t('sign.lead', { email, company: company.name })}</Text>
         <Text variant="caption" color="muted">
           {t('sign.nature')}
         </Text>
@@ -80,14 +81,14 @@ export function SignSheet({ document, onClose }: SignSheetProps): ReactNode {
             small
             variant="quiet"
             label={resendLabel}
-            disabled={resendSeconds > 0}
+            disabled={resendSeconds > 0 || !online}
             busy={mailing.busy}
             onPress={mail}
           />
         </>
       }
     >
-      <Text>{t('sign.sent', { email })}</Text>
+      <Text color="muted">{t('sign.sent', { email })}</Text>
       <FormField
         autoFocus
         control={form.control}

@@ -42,7 +42,7 @@ function DelayChoice({ value, onChange }: DelayChoiceProps): ReactNode {
       </Text>
       <ChipChoice
         label={t('forwarding.delay')}
-        options={delays.map((it) => ({ value: it, label: t('forwarding.seconds', { delay: it }) }))}
+        options={delays.map((it) => ({ value: it, label: String(it) }))}
         value={value}
         onChange={onChange}
       />
@@ -88,7 +88,7 @@ export function ForwardingEditor(props: EditorProps): ReactNode {
                   name={`${condition}.target`}
                   label={t(`forwarding.targets.${condition}`)}
                   hint={condition === 'always' ? t('forwarding.othersKept') : undefined}
-                  placeholder="050 123 45 67"
+                  placeholder="0XX XXX XX XX"
                   icon={Phone}
                   inputMode="tel"
                   autoComplete="off"

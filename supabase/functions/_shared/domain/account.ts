@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { groupCharacters } from './text.ts';
+
 export const bankDetailsSchema = z.object({
   recipient: z.string().min(1).max(200),
   taxCode: z.string().regex(/^\d{8}$/, 'Expected 8 digits'),
@@ -23,5 +25,5 @@ export type Account = z.infer<typeof accountSchema>;
 
 /** Groups a number of digits alone in fours, as 2950 0417. */
 export function formatAccountNumber(accountNumber: string): string {
-  return /^\d+$/.test(accountNumber) ? accountNumber.replace(/\d{4}(?=\d)/g, '$& ') : accountNumber;
+  return /^\d+$/.test(accountNumber) ? groupCharacters(accountNumber) : accountNumber;
 }

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { groupCharacters } from './text.ts';
+
 export const EID_LENGTH = 32;
 
 /** Devices show an EID in groups, and copy it with the gaps. */
@@ -23,7 +25,7 @@ export function hasValidCheckDigits(eid: string): boolean {
 }
 
 export function formatEid(eid: string): string {
-  return eid.replace(/\d{4}(?=\d)/g, '$& ');
+  return groupCharacters(eid);
 }
 
 export const esimRequestSchema = z.object({ lineId: z.guid(), eid: eidSchema });

@@ -38,3 +38,8 @@ export const oneTimeCodeSchema = z
   .string()
   .transform((text) => text.replace(/[\s-]/g, ''))
   .pipe(z.string().regex(/^\d{6}$/, 'invalid_code'));
+
+/** Inserts a space after every fourth character, as in a printed IBAN. */
+export function groupCharacters(identifier: string): string {
+  return identifier.replace(/.{4}(?=.)/g, '$& ');
+}
