@@ -268,6 +268,7 @@ test('a number, an account and Activity each start their own report @desktop', a
   await shown(page, 'Курʼєр').click();
   await getLink(page, 'Itemised bill').click();
   await expect(radio(page, 'Payments')).toBeDisabled();
+  await expect(radio(page, 'This month')).toBeChecked();
   await typePeriod(page, '01.03.2026', '31.03.2026');
   await page.getByRole('switch', { name: 'List every charge' }).click();
   await expect(preview(page)).toContainText(/Total, UAH127\.50.*All charges/);

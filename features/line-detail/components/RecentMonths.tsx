@@ -13,20 +13,26 @@ import {
   Skeleton,
   Text,
 } from '@/components/ui';
+import { useToday } from '@/lib/data';
 import { useFormat } from '@/lib/i18n';
 import { useLayout } from '@/lib/layout';
-import type { Day } from '@domain/kyiv-time';
+import { type Day, monthOf } from '@domain/kyiv-time';
+import { getMonthPeriod } from '@domain/period';
 import { REPORT_NAMES } from '@domain/report-wording';
 
 import type { LineDetail } from '../api';
 import { useStrings } from '../locales';
 import type { OpenLine } from '../store';
 
-function Chart({ months }: Pick<LineDetail, 'months'>): ReactNode {
+interface ChartProps extends Pick<LineDetail, 'months'> {
+  selectedMonth: Day | undefined;
+  onSelect: (month: Day) => void;
+}
+
+function Chart({ months, selectedMonth, onSelect }: ChartProps): ReactNode {
   const t = useStrings();
   const format = useFormat();
-  const [chosen, setChosen] = useState<Day>();
-  const shown = months.find(({ month }) => month === chosen) ?? months.at(-1);
+  const shown = months.find(({ month }) => month === selectedMonth) ?? months.at(-1);
   if (!shown || months.every(({ amount }) => amount === 0)) {
     return <Text color="muted">{t('months.none')}</Text>;
   }
@@ -40,7 +46,7 @@ function Chart({ months }: Pick<LineDetail, 'months'>): ReactNode {
         label={t('months.title')}
         months={months}
         selected={shown.month}
-        onSelect={setChosen}
+        onSelect={onSelect}
       />
     </>
   );
@@ -49,19 +55,24 @@ function Chart({ months }: Pick<LineDetail, 'months'>): ReactNode {
 export function RecentMonths({ line, detail }: OpenLine): ReactNode {
   const t = useStrings();
   const format = useFormat();
+  const today = useToday();
+  const [selectedMonth, setSelectedMonth] = useState<Day>();
+  const { from, to } = getMonthPeriod(selectedMonth ?? monthOf(today), today);
   const Ground = useLayout().wide ? Column : Card;
   return (
     <Section title={t('months.title')}>
       <Ground gap="md">
         <Loaded from={detail} skeleton={<Skeleton height={116} />}>
-          {({ months }) => <Chart months={months} />}
+          {({ months }) => (
+            <Chart months={months} selectedMonth={selectedMonth} onSelect={setSelectedMonth} />
+          )}
         </Loaded>
         <Button
           small
           variant="outline"
           icon={ReceiptText}
           label={format.pick(REPORT_NAMES.itemisedBill)}
-          href={`/reports/new?type=itemisedBill&line=${line.id}`}
+          href={`/reports/new?type=itemisedBill&line=${line.id}&from=${from}&to=${to}`}
         />
       </Ground>
     </Section>

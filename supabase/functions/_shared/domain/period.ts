@@ -84,3 +84,9 @@ export function presetOf(period: Period, today: Day): PeriodPreset | undefined {
     return from === period.from && to === period.to;
   });
 }
+
+/** The calendar month that starts on `month`, ending no later than `today`. */
+export function getMonthPeriod(month: Day, today: Day): Period {
+  const lastDay = shiftDays(shiftMonths(month, 1), -1);
+  return { from: month, to: lastDay < today ? lastDay : today };
+}
