@@ -47,7 +47,7 @@ test('acceptance 3: a suspended number is pending first, and then takes only Res
   await expect(status('Pending')).toBeVisible();
   await expect(detail.getByRole('link', { name: 'Request a new SIM' })).toHaveAttribute(
     'href',
-    `/requests/new?type=accountAction&kind=replaceSim&line=${line.id}`,
+    `/requests/new?type=accountAction&kind=replaceSim&reason=lostOrStolen&line=${line.id}`,
   );
 
   await settlePending(company);

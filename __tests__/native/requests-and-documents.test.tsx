@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
 
 import { blankPdf, issueDocument, pngOfSize, signCodesOf } from '@/dev/fixtures/files';
+import { formatPhone } from '@domain/phone';
 
 import { managedCompany, sha256, storedBytes } from '../support/managed-company';
 import { fill, launch, press } from '../support/native';
@@ -13,6 +14,7 @@ import {
   picks,
   selectSource,
 } from '../support/pickers';
+import { createSpendingCompany } from '../support/spending-company';
 
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
 
@@ -82,4 +84,27 @@ test('a document opens in the viewer and is signed with the mailed code', async 
   await press('Confirm and sign');
   expect(await screen.findByText('Signed by Oksana Hnatiuk')).toBeOnTheScreen();
   expect(screen.getByText(sha256(bytes))).toBeOnTheScreen();
+});
+
+test('a request to close a line opens from its detail with the line selected', async () => {
+  const { company } = await managedCompany({ lines: [{ label: 'Driver', status: 'suspended' }] });
+  await launch(`/numbers/${company.lines[0].id}`, company.email);
+
+  await press('Close the number', 'link');
+
+  expect(await screen.findByRole('radio', { name: 'Close numbers' })).toBeChecked();
+  expect(await screen.findByRole('button', { name: /^Numbers: Driver/ })).toBeOnTheScreen();
+});
+
+test('a dispute opens from a charge with its values filled in', async () => {
+  const { company } = await createSpendingCompany();
+  await launch(`/accounts/${company.accounts[0].id}`, company.email);
+  await press(/−600\.00/);
+
+  await press('Dispute this charge', 'link');
+
+  expect(await screen.findByDisplayValue('600.00')).toBeOnTheScreen();
+  expect(
+    screen.getByDisplayValue(formatPhone(company.lines[0].msisdn), { exact: false }),
+  ).toBeOnTheScreen();
 });

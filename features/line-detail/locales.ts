@@ -50,6 +50,12 @@ export const useStrings = defineStrings('lineDetail', {
       },
       rest: { action: 'Block calls and data', covers: 'Incoming calls still get through' },
     },
+    requests: {
+      title: 'Ask your manager',
+      ownerChange: 'Change the owner',
+      moveLine: 'Move to another account',
+      closeLine: 'Close the number',
+    },
     allowances: { title: 'Remaining', minutes: 'Minutes', data: 'Data', sms: 'SMS' },
     months: { title: 'Last six months', none: 'No charges in the last six months' },
     history: {
@@ -106,6 +112,12 @@ export const useStrings = defineStrings('lineDetail', {
         covers: 'Заборонити міжнародні дзвінки, роумінг і платні SMS',
       },
       rest: { action: 'Заборонити дзвінки й інтернет', covers: 'Вхідні дзвінки працюватимуть' },
+    },
+    requests: {
+      title: 'Заявка менеджеру',
+      ownerChange: 'Змінити власника',
+      moveLine: 'Перенести на інший рахунок',
+      closeLine: 'Закрити номер',
     },
     allowances: { title: 'Залишки', minutes: 'Хвилини', data: 'Інтернет', sms: 'SMS' },
     months: { title: 'Останні пів року', none: 'За останні пів року нарахувань не було' },

@@ -1,9 +1,11 @@
+import type { Href } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Button, Divided, Fact, Sheet } from '@/components/ui';
 import { useLines } from '@/features/lines';
 import { useFormat } from '@/lib/i18n';
 import { FACT_NAMES } from '@domain/change-wording';
+import { kyivDay } from '@domain/kyiv-time';
 import { CATEGORY_NAMES } from '@domain/ledger';
 import { formatPhone } from '@domain/phone';
 
@@ -15,12 +17,32 @@ const CHARGE_PARTS = ['net', 'vat', 'levy'] as const;
 
 type NamedValue = [name: string, value: string | null];
 
+function getDisputeHref(accountId: string, charge: Transaction): Href {
+  const { amount, postedAt, description, msisdn } = charge;
+  return {
+    pathname: '/requests/new',
+    params: {
+      type: 'accountAction',
+      kind: 'dispute',
+      account: accountId,
+      amount,
+      date: kyivDay(postedAt),
+      description: msisdn ? `${description}, ${formatPhone(msisdn)}` : description,
+    },
+  };
+}
+
 interface TransactionSheetProps {
+  accountId: string;
   transaction: Transaction;
   onClose: () => void;
 }
 
-export function TransactionSheet({ transaction, onClose }: TransactionSheetProps): ReactNode {
+export function TransactionSheet({
+  accountId,
+  transaction,
+  onClose,
+}: TransactionSheetProps): ReactNode {
   const t = useStrings();
   const format = useFormat();
   const { lineId, msisdn, usedAt, quantity, unit } = transaction;
@@ -44,20 +66,34 @@ export function TransactionSheet({ transaction, onClose }: TransactionSheetProps
     [t('topUp.purpose'), transaction.purpose],
   ];
 
+  // A charge with a negative amount is a refund.
+  const isDisputable = transaction.type === 'charge' && transaction.amount > 0;
+  const actions = (
+    <>
+      {openLine && (
+        <Button
+          variant="outline"
+          label={t('transaction.openNumber')}
+          href={`/numbers/${openLine.id}`}
+          onPress={onClose}
+        />
+      )}
+      {isDisputable && (
+        <Button
+          variant="quiet"
+          label={t('transaction.dispute')}
+          href={getDisputeHref(accountId, transaction)}
+          onPress={onClose}
+        />
+      )}
+    </>
+  );
+
   return (
     <Sheet
       title={transaction.description}
       onClose={onClose}
-      footer={
-        openLine && (
-          <Button
-            variant="outline"
-            label={t('transaction.openNumber')}
-            href={`/numbers/${openLine.id}`}
-            onPress={onClose}
-          />
-        )
-      }
+      footer={(openLine ?? isDisputable) && actions}
     >
       <Movement variant="title" transaction={transaction} />
       <Divided>

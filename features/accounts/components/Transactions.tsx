@@ -95,7 +95,9 @@ export function Transactions({ account }: { account: Account }): ReactNode {
           )
         }
       </Loaded>
-      {open && <TransactionSheet transaction={open} onClose={() => setOpen(null)} />}
+      {open && (
+        <TransactionSheet accountId={account.id} transaction={open} onClose={() => setOpen(null)} />
+      )}
     </Section>
   );
 }

@@ -56,7 +56,7 @@ export function LineNotices({ line, catalogue, detail }: OpenLine): ReactNode {
             variant="outline"
             icon={CardSim}
             label={t('lost.replace')}
-            href={`/requests/new?type=accountAction&kind=replaceSim&line=${line.id}`}
+            href={`/requests/new?type=accountAction&kind=replaceSim&reason=lostOrStolen&line=${line.id}`}
           />
         </>
       )}

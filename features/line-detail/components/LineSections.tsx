@@ -19,6 +19,7 @@ import { ManageSection } from './ManageSection';
 import { MonthSpend } from './MonthSpend';
 import { OverLimit } from './OverLimit';
 import { RecentMonths } from './RecentMonths';
+import { RequestsSection } from './RequestsSection';
 
 export type OpenSheet = EditorKind | 'history' | null;
 
@@ -42,6 +43,7 @@ function Sections({ sheet, onSheet, ...open }: OpenLine & SheetState): ReactNode
       <Allowances {...open} />
       <RecentMonths {...open} />
       <DetailsSection {...open} onEdit={onSheet} />
+      <RequestsSection line={line} />
 
       {sheet === 'history' && <HistorySheet line={line} onClose={close} />}
       {sheet && sheet !== 'history' && (

@@ -25,37 +25,19 @@ import { TypeChoice } from '../components/TypeChoice';
 import { useDraftForm } from '../drafts';
 import { useStrings } from '../locales';
 import { useFieldLabel } from '../naming';
-import {
-  BLANK_FIELDS,
-  type FilledRequestForm,
-  type RequestFormValues,
-  resolverFor,
-  restoredFormSchema,
-} from '../request-form';
+import { getDraftName, type Prefill, prefillSchema, useInitialValues } from '../prefill';
+import { type FilledRequestForm, resolverFor, restoredFormSchema } from '../request-form';
 
 const paramsSchema = z.object({
   type: requestTypeSchema.optional().catch(undefined),
   kind: actionKindSchema.default('newLine').catch('newLine'),
-  line: z.guid().optional().catch(undefined),
 });
-type Params = z.infer<typeof paramsSchema>;
 
-/** A link may name the line. The one from a lost or stolen SIM leaves nothing to fill in. */
-function useStartingValues({ kind, line }: Params): RequestFormValues {
-  const t = useStrings();
-  const simLost = line !== undefined && kind === 'replaceSim';
-  return {
-    fields: {
-      ...BLANK_FIELDS,
-      lineIds: line ? [line] : [],
-      simReason: simLost ? 'lostOrStolen' : '',
-    },
-    description: simLost ? t('form.simLost') : '',
-    attachments: [],
-  };
+interface NewRequestProps extends z.infer<typeof paramsSchema> {
+  prefill: Prefill;
 }
 
-function NewRequest(params: Params): ReactNode {
+function NewRequest({ prefill, ...params }: NewRequestProps): ReactNode {
   const t = useStrings();
   const { wide } = useLayout();
   const { company } = useCoordinator();
@@ -65,8 +47,8 @@ function NewRequest(params: Params): ReactNode {
   const labelOf = useFieldLabel(subject);
 
   const { form, sendOnce, discard } = useDraftForm({
-    name: params.line ?? 'new',
-    blank: useStartingValues(params),
+    name: getDraftName(prefill),
+    blank: useInitialValues(prefill),
     restoredSchema: restoredFormSchema,
     resolver: resolverFor(subject),
   });
@@ -146,6 +128,9 @@ function NewRequest(params: Params): ReactNode {
 }
 
 export function NewRequestScreen(): ReactNode {
-  const params = paramsSchema.parse(useLocalSearchParams());
-  return <NewRequest key={params.line} {...params} />;
+  const params = useLocalSearchParams();
+  const prefill = prefillSchema.parse(params);
+  return (
+    <NewRequest key={getDraftName(prefill)} {...paramsSchema.parse(params)} prefill={prefill} />
+  );
 }
