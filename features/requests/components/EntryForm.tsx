@@ -1,12 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useEffect, useRef } from 'react';
+import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
 import { FormField, useField } from '@/components/form';
-import { ChipChoice, Section } from '@/components/ui';
+import { ChipChoice, Column, Section } from '@/components/ui';
 import { type ChosenFile, FilesField, SendButton } from '@/features/attachments';
 import { useWrite } from '@/lib/data';
 import { useFormat } from '@/lib/i18n';
+import { useLayout } from '@/lib/layout';
 import { showToast } from '@/lib/toast';
 import { FILE_KINDS } from '@domain/attachment';
 import {
@@ -41,6 +43,7 @@ const SIDES = {
 export function EntryForm({ request }: { request: ServiceRequest }): ReactNode {
   const t = useStrings();
   const format = useFormat();
+  const { wide } = useLayout();
   const side = useIsManager() ? 'manager' : 'coordinator';
   const status = request.status === 'new' ? 'inProgress' : request.status;
   const { form, sendOnce, discard } = useDraftForm<Entry, Entry>({
@@ -95,12 +98,22 @@ export function EntryForm({ request }: { request: ServiceRequest }): ReactNode {
         label={t(`entry.${side}.label`)}
         readOnly={sending.busy}
       />
-      <FilesField {...files} kinds={FILE_KINDS} max={MAX_ATTACHMENTS} disabled={sending.busy} />
-      <SendButton
-        task={sending}
-        label={t(`entry.${side}.send`)}
-        onPress={form.handleSubmit((entry) => sending.run(entry))}
-      />
+      <Column gap="md" style={wide && styles.sideBySide}>
+        <Column grow={wide}>
+          <FilesField {...files} kinds={FILE_KINDS} max={MAX_ATTACHMENTS} disabled={sending.busy} />
+        </Column>
+        <Column grow={wide}>
+          <SendButton
+            task={sending}
+            label={t(`entry.${side}.send`)}
+            onPress={form.handleSubmit((entry) => sending.run(entry))}
+          />
+        </Column>
+      </Column>
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  sideBySide: { flexDirection: 'row', alignItems: 'center' },
+});
