@@ -92,12 +92,9 @@ test('40 new hires get a name, cost centre, tariff and block in one import and t
     await workbook({ Hires: [['Phone', 'Full name', 'Department'], ...rows] }),
   );
   await button(page, 'Update 40 numbers').click();
-  await button(page, 'Back to Numbers').click();
-  await page.getByLabel('Search numbers').fill('Hire');
+  await button(page, 'Select for more changes').click();
 
   async function changeAll(editor, choose) {
-    if (page.viewportSize().width < 1024) await button(page, 'Select numbers').click();
-    await page.getByRole('checkbox', { name: 'Select all 40' }).click();
     await button(page.getByRole('toolbar'), editor).click();
     await choose.click();
     await button(page, 'Continue').click();
@@ -109,6 +106,7 @@ test('40 new hires get a name, cost centre, tariff and block in one import and t
     await page.goBack();
   }
   await changeAll('Tariff', page.getByRole('radio', { name: 'Business Pro' }));
+  await button(page, 'Select found').click();
   const roaming = page.getByRole('radiogroup', { name: 'Roaming' });
   await changeAll('Blocking', roaming.getByRole('radio', { name: 'Block' }));
 

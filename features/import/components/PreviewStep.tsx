@@ -44,7 +44,7 @@ interface PreviewStepProps extends SourceProps {
   /** The lines whose change put the last preview out of date. */
   editedIds: string[];
   onOutdated: (editedIds: string[]) => void;
-  onSaved: (outcome: NotesOutcome) => void;
+  onSaved: (outcome: NotesOutcome, msisdns: string[]) => void;
 }
 
 function Source({ draft, onColumns, onDropFile }: SourceProps): ReactNode {
@@ -93,7 +93,12 @@ export function PreviewStep({
     [showErrors, badRows, changes, edited],
   );
   const save = useWrite(saveImport, (result) =>
-    'editedIds' in result ? onOutdated(result.editedIds) : onSaved(result),
+    'editedIds' in result
+      ? onOutdated(result.editedIds)
+      : onSaved(
+          result,
+          changes.map(({ line }) => line.msisdn),
+        ),
   );
 
   const header = (

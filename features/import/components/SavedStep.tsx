@@ -8,18 +8,34 @@ import type { NotesOutcome } from '@domain/notes';
 import { useStrings } from '../locales';
 import { ImportPage } from './ImportPage';
 
+/** The numbers are passed in the URL, where Numbers keeps a search of up to 2,000 characters. */
+const MAX_LINKED_NUMBERS = 140;
+
 interface SavedStepProps {
   outcome: NotesOutcome;
+  /** The numbers of the updated lines. */
+  msisdns: string[];
   onAnother: () => void;
 }
 
-export function SavedStep({ outcome, onAnother }: SavedStepProps): ReactNode {
+export function SavedStep({ outcome, msisdns, onAnother }: SavedStepProps): ReactNode {
   const t = useStrings();
+  const canSelect = msisdns.length <= MAX_LINKED_NUMBERS;
+
+  function selectUpdatedLines(): void {
+    router.dismissTo({ pathname: '/numbers', params: { q: msisdns.join(' '), select: 'all' } });
+  }
+
   return (
     <ImportPage
       action={
         <>
-          <Button label={t('saved.toNumbers')} onPress={() => router.dismissTo('/numbers')} />
+          {canSelect && <Button label={t('saved.select')} onPress={selectUpdatedLines} />}
+          <Button
+            variant={canSelect ? 'outline' : 'primary'}
+            label={t('saved.toNumbers')}
+            onPress={() => router.dismissTo('/numbers')}
+          />
           <Button variant="quiet" label={t('saved.another')} onPress={onAnother} />
         </>
       }

@@ -16,7 +16,7 @@ type Stage =
   | { step: 'columns'; draft: Draft }
   /** A colleague's edits start another round, with a preview made afresh. */
   | { step: 'preview'; draft: Draft; round: number; editedIds: string[] }
-  | { step: 'saved'; outcome: NotesOutcome };
+  | { step: 'saved'; outcome: NotesOutcome; msisdns: string[] };
 
 export function ImportScreen(): ReactNode {
   const lines = useLines();
@@ -49,7 +49,7 @@ export function ImportScreen(): ReactNode {
           onColumns={() => toColumns(stage.draft)}
           onDropFile={toFile}
           onOutdated={(editedIds) => setStage({ ...stage, round: stage.round + 1, editedIds })}
-          onSaved={(outcome) => setStage({ step: 'saved', outcome })}
+          onSaved={(outcome, msisdns) => setStage({ step: 'saved', outcome, msisdns })}
         />
       ) : (
         <ImportPage list>
@@ -57,6 +57,6 @@ export function ImportScreen(): ReactNode {
         </ImportPage>
       );
     case 'saved':
-      return <SavedStep outcome={stage.outcome} onAnother={toFile} />;
+      return <SavedStep outcome={stage.outcome} msisdns={stage.msisdns} onAnother={toFile} />;
   }
 }
