@@ -86,6 +86,16 @@ test('a document opens in the viewer and is signed with the mailed code', async 
   expect(screen.getByText(sha256(bytes))).toBeOnTheScreen();
 });
 
+test('a document that awaits signature opens from Home', async () => {
+  const { company, manager } = await managedCompany();
+  await issueDocument(manager, company.id, { bytes: blankPdf() });
+  await launch('/', company.email);
+
+  await press(/^1 document to sign/, 'link');
+
+  expect(await screen.findByRole('button', { name: 'Sign' })).toBeOnTheScreen();
+});
+
 test('a request to close a line opens from its detail with the line selected', async () => {
   const { company } = await managedCompany({ lines: [{ label: 'Driver', status: 'suspended' }] });
   await launch(`/numbers/${company.lines[0].id}`, company.email);

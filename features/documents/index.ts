@@ -1,3 +1,4 @@
 export { DocumentScreen } from './screens/DocumentScreen';
 export { DocumentsScreen } from './screens/DocumentsScreen';
 export { DocumentsTab } from './screens/DocumentsTab';
+export { useDocuments } from './store';

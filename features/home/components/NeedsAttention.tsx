@@ -1,9 +1,11 @@
+import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Moon from 'lucide-react-native/icons/moon';
+import Signature from 'lucide-react-native/icons/signature';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -20,6 +22,7 @@ import {
 } from '@/components/ui';
 import { SHORTFALL_TONES, shortfallOf } from '@/features/accounts';
 import { useCatalogue } from '@/features/catalogue';
+import { useDocuments } from '@/features/documents';
 import type { LineBook } from '@/features/lines';
 import { together, useNow, useToday } from '@/lib/data';
 import { useFormat } from '@/lib/i18n';
@@ -73,6 +76,24 @@ function useAccountConcerns(accounts: Account[]): Concern[] {
   }));
 }
 
+/** Documents are not cached, so the other concerns do not wait for them. */
+function useDocumentConcerns(): Concern[] {
+  const t = useStrings();
+  const format = useFormat();
+  const documents = useDocuments({ states: ['pending'] }).data?.rows ?? [];
+  const [firstDue] = sortBy(documents, 'signBy');
+  if (!firstDue) return [];
+  return [
+    {
+      title: t('attention.documents', { count: documents.length }),
+      hint: t('attention.documentsHint', { date: format.date(firstDue.signBy, 'numericDate') }),
+      icon: Signature,
+      tone: 'warning',
+      href: documents.length === 1 ? `/documents/${firstDue.id}` : '/documents',
+    },
+  ];
+}
+
 interface ConcernsProps {
   accounts: Account[];
   lines: LineBook;
@@ -119,6 +140,7 @@ function Concerns({ accounts, lines, catalogue, changes }: ConcernsProps): React
       tone: 'neutral',
       href: '/numbers?flag=unused&select=all',
     },
+    ...useDocumentConcerns(),
   ];
   const concerns = candidates.filter((concern) => concern !== false);
 
