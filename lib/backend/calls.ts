@@ -89,9 +89,10 @@ export async function rpc<Output>(
   schema: z.ZodType<Output>,
 ): Promise<Output> {
   const result = await send(async (): Promise<unknown> => {
-    const timeout = new AbortController();
-    const timer = setTimeout(() => timeout.abort(), REQUEST_TIMEOUT_MS);
-    const { data, error, status } = await supabase().rpc(name, args).abortSignal(timeout.signal);
+    // fetchWithTimeout clears its timer at the response headers. This one also covers the body.
+    const controller = new AbortController();
+    const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+    const { data, error, status } = await supabase().rpc(name, args).abortSignal(controller.signal);
     clearTimeout(timer);
     // Ids come from addresses, which people cut short.
     if (error?.code === MALFORMED_ID) throw new Refusal(404, 'not_found');
