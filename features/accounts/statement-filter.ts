@@ -1,9 +1,15 @@
 import { router, useLocalSearchParams } from 'expo-router';
 
 import { useToday } from '@/lib/data';
-import { type Day, monthOf } from '@domain/kyiv-time';
+import type { Day } from '@domain/kyiv-time';
 import { type TransactionType, transactionTypeSchema } from '@domain/ledger';
-import { type Period, periodSchema, presetPeriod, shiftMonths } from '@domain/period';
+import {
+  getMonthPeriod,
+  type Period,
+  periodSchema,
+  presetPeriod,
+  shiftMonths,
+} from '@domain/period';
 
 interface StatementFilter {
   period: Period;
@@ -29,9 +35,6 @@ export function useStatementFilter(): StatementFilter {
     earliest,
     setPeriod,
     setType: (type) => router.setParams({ type: type ?? undefined }),
-    showMonth: (month) =>
-      setPeriod(
-        month === monthOf(today) ? thisMonth : presetPeriod('lastMonth', shiftMonths(month, 1)),
-      ),
+    showMonth: (month) => setPeriod(getMonthPeriod(month, today)),
   };
 }

@@ -1,7 +1,14 @@
 import fc from 'fast-check';
 
 import { formatKyiv, formatMoment, kyivDay } from './kyiv-time.ts';
-import { parseDay, PERIOD_PRESETS, periodError, presetPeriod, shiftDays } from './period.ts';
+import {
+  getMonthPeriod,
+  parseDay,
+  PERIOD_PRESETS,
+  periodError,
+  presetPeriod,
+  shiftDays,
+} from './period.ts';
 
 const days = fc.integer({ min: 0, max: 9000 }).map((count) => shiftDays('2020-01-01', count));
 
@@ -56,4 +63,11 @@ test('days and times are those of Kyiv', () => {
   expect(kyivDay('2026-03-31T21:00:00Z')).toBe('2026-04-01');
   expect(formatMoment('2026-03-31T21:30:00Z', '2026-06-01', 'en')).toBe('1 April 00:30');
   expect(formatMoment('2026-03-31T21:30:00Z', '2027-06-01', 'uk')).toBe('1 квітня 2026 00:30');
+});
+
+test.each([
+  ['2024-02-01', '2024-02-29'],
+  ['2024-03-01', '2024-03-09'],
+])('on 2024-03-09, the period of month %s ends on %s', (month, expectedEnd) => {
+  expect(getMonthPeriod(month, '2024-03-09')).toEqual({ from: month, to: expectedEnd });
 });
