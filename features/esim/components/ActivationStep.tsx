@@ -61,7 +61,7 @@ export function ActivationStep({ line, activation, onOrder }: ActivationStepProp
   const orderButton = state !== 'pending' && (
     <Button
       variant={state === 'expired' ? 'primary' : 'outline'}
-      label={t(state === 'installed' ? `purpose.${line.simType}.title` : 'newCode')}
+      label={t(state === 'installed' ? `title.${line.simType}` : 'newCode')}
       disabled={!online}
       onPress={onOrder}
     />
@@ -84,7 +84,8 @@ export function ActivationStep({ line, activation, onOrder }: ActivationStepProp
     </>
   );
   return (
-    <LineStep line={line} title={title} footer={footer}>
+    // The key resets the scroll offset left by the longer code screen.
+    <LineStep key={state} line={line} title={title} footer={footer}>
       <Standing {...activation} state={state} />
       {facts}
     </LineStep>
