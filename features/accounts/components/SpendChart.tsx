@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Column, Money, MonthChart, Text } from '@/components/ui';
 import { useLayout } from '@/lib/layout';
@@ -27,7 +28,7 @@ export function SpendChart({ months, selected, onSelect, wideHeight }: SpendChar
   // Ukrainian needs the locative case here, which Intl does not give.
   const month = t('monthsIn').split(' ')[Number(selected.month.slice(5, 7)) - 1] ?? '';
   return (
-    <Column gap="sm">
+    <Column gap="sm" style={styles.container}>
       <Column>
         <Text variant="label" color="navy">
           {t('spentIn', { month })}
@@ -45,3 +46,7 @@ export function SpendChart({ months, selected, onSelect, wideHeight }: SpendChar
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, justifyContent: 'space-between' },
+});
