@@ -4,11 +4,10 @@ import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
 import { FormField, useField } from '@/components/form';
-import { ChipChoice, Column, Section } from '@/components/ui';
+import { ChipChoice, Column, Row, Section } from '@/components/ui';
 import { type ChosenFile, FilesField, SendButton } from '@/features/attachments';
 import { useWrite } from '@/lib/data';
 import { useFormat } from '@/lib/i18n';
-import { useLayout } from '@/lib/layout';
 import { showToast } from '@/lib/toast';
 import { FILE_KINDS } from '@domain/attachment';
 import {
@@ -43,7 +42,6 @@ const SIDES = {
 export function EntryForm({ request }: { request: ServiceRequest }): ReactNode {
   const t = useStrings();
   const format = useFormat();
-  const { wide } = useLayout();
   const side = useIsManager() ? 'manager' : 'coordinator';
   const status = request.status === 'new' ? 'inProgress' : request.status;
   const { form, sendOnce, discard } = useDraftForm<Entry, Entry>({
@@ -98,22 +96,22 @@ export function EntryForm({ request }: { request: ServiceRequest }): ReactNode {
         label={t(`entry.${side}.label`)}
         readOnly={sending.busy}
       />
-      <Column gap="md" style={wide && styles.sideBySide}>
-        <Column grow={wide}>
+      <Row wrap gap="md">
+        <Column style={styles.action}>
           <FilesField {...files} kinds={FILE_KINDS} max={MAX_ATTACHMENTS} disabled={sending.busy} />
         </Column>
-        <Column grow={wide}>
+        <Column style={styles.action}>
           <SendButton
             task={sending}
             label={t(`entry.${side}.send`)}
             onPress={form.handleSubmit((entry) => sending.run(entry))}
           />
         </Column>
-      </Column>
+      </Row>
     </Section>
   );
 }
 
 const styles = StyleSheet.create({
-  sideBySide: { flexDirection: 'row', alignItems: 'center' },
+  action: { flexGrow: 1, flexShrink: 1, flexBasis: 260 },
 });
