@@ -30,12 +30,11 @@ export function SavedStep({ outcome, msisdns, onAnother }: SavedStepProps): Reac
     <ImportPage
       action={
         <>
-          {canSelect && <Button label={t('saved.select')} onPress={selectUpdatedLines} />}
-          <Button
-            variant={canSelect ? 'outline' : 'primary'}
-            label={t('saved.toNumbers')}
-            onPress={() => router.dismissTo('/numbers')}
-          />
+          {canSelect ? (
+            <Button label={t('saved.select')} onPress={selectUpdatedLines} />
+          ) : (
+            <Button label={t('saved.toNumbers')} onPress={() => router.dismissTo('/numbers')} />
+          )}
           <Button variant="quiet" label={t('saved.another')} onPress={onAnother} />
         </>
       }
