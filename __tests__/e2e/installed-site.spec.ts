@@ -77,7 +77,7 @@ const ownSiteDir = () => test.info().outputPath('site');
 const onOwnSite = test.extend({
   baseURL: async ({ baseURL }, provide) => {
     cpSync(SITE_DIR, ownSiteDir(), { recursive: true });
-    const server = await serveSite(0, ownSiteDir());
+    const server = await serveSite(0, { directory: ownSiteDir() });
     await provide(baseURL.replace(/\d+$/, server.address().port));
     server.close();
   },

@@ -1,4 +1,5 @@
-import { AxeBuilder } from '@axe-core/playwright';
+import { readFileSync } from 'node:fs';
+
 import { test as base, expect } from '@playwright/test';
 
 import { catchSignInMail } from '@/dev/backend/sign-in-mail';
@@ -8,6 +9,8 @@ export { expect };
 
 export const PHONE = { width: 390, height: 844 };
 export const DESKTOP = { width: 1440, height: 900 };
+
+const AXE_SOURCE = readFileSync(require.resolve('axe-core/axe.min.js'), 'utf8');
 
 function collectFaults(context, faults) {
   context.on('weberror', (error) => faults.push(error.error().stack));
@@ -73,6 +76,15 @@ export const getLink = (scope, name) =>
 /** Text in view. Screens under the open one stay in the page, hidden. */
 export const shown = (scope, text) => scope.getByText(text).filter({ visible: true });
 
+async function findAxeViolations(page) {
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(AXE_SOURCE);
+  return page.evaluate(async () => {
+    // Every rule still runs. resultTypes only skips describing the nodes that pass.
+    const { violations } = await window.axe.run({ resultTypes: ['violations'] });
+    return violations.map(({ id, nodes }) => `${id}: ${nodes.map((node) => node.html).join('\n')}`);
+  });
+}
+
 /** No axe finding and no sideways overflow. With SCREENSHOTS set, also saves a picture there. */
 export async function expectFinished(page, name) {
   await page.waitForFunction(() =>
@@ -85,10 +97,7 @@ export async function expectFinished(page, name) {
       path: `${process.env.SCREENSHOTS}/${name}-${page.viewportSize().width}.png`,
     });
   }
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-  expect(
-    violations.map(({ id, nodes }) => `${id}: ${nodes.map((node) => node.html).join('\n')}`),
-  ).toEqual([]);
+  expect(await findAxeViolations(page)).toEqual([]);
   expect(
     await page.evaluate(() => document.body.scrollWidth - window.innerWidth),
   ).toBeLessThanOrEqual(0);

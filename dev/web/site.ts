@@ -36,8 +36,13 @@ export async function buildSite(): Promise<void> {
 }
 
 /** Serves the build as a static host would: compressed, with every route on index.html. */
-export async function serveSite(port: number, directory = SITE_DIR): Promise<Server> {
-  const compress = compression() as unknown as RequestHandler;
+export async function serveSite(
+  port: number,
+  { directory = SITE_DIR, compressed = true } = {},
+): Promise<Server> {
+  const compress = compression(
+    compressed ? {} : { filter: () => false },
+  ) as unknown as RequestHandler;
   const files = sirv(directory, { single: true, dev: true, etag: true });
   const server = createServer((request, response) =>
     compress(request, response, () => files(request, response)),
