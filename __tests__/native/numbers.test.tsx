@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { cleanupAsync, screen, waitFor } from '@testing-library/react-native';
+import { cleanupAsync, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import range from 'lodash/range';
+import { Dimensions } from 'react-native';
 
 import { createCompany, refeedLine } from '@/dev/fixtures/company';
 import { offlineLines } from '@/features/lines/offline-copy';
@@ -11,6 +13,12 @@ import { fill, launch, press, setOnline } from '../support/native';
 
 const LINES = [{ label: 'Курʼєр' }, { label: 'Їдальня' }, { label: 'Водій', status: 'suspended' }];
 const LABEL = new RegExp(`^(${LINES.map(({ label }) => label).join('|')})$`);
+
+const PHONE_WINDOW = Dimensions.get('window');
+const TABLET_WINDOW = { width: 1366, height: 1024, scale: 2, fontScale: 1 };
+const ROW_HEIGHT = 48;
+
+afterEach(() => Dimensions.set({ window: PHONE_WINDOW }));
 
 const expectLabels = (labels) =>
   waitFor(() =>
@@ -38,6 +46,21 @@ test('the list is sorted, filtered and ticked, and opens a number', async () => 
   await press('Stop selecting');
   await press(/Їдальня/, 'link');
   await waitFor(() => expect(app.getPathname()).toBe(`/numbers/${lines[1].id}`));
+});
+
+test('a tablet’s table renders the rows at its scroll offset', async () => {
+  const { email } = await createCompany({
+    lines: range(80).map((index) => ({ label: `Van ${index}` })),
+  });
+  Dimensions.set({ window: TABLET_WINDOW });
+  await launch('/numbers', email);
+  const firstRow = await screen.findByText('Van 0');
+  expect(screen.queryByText('Van 50')).toBeNull();
+
+  fireEvent.scroll(firstRow, { nativeEvent: { contentOffset: { y: 50 * ROW_HEIGHT } } });
+
+  expect(await screen.findByText('Van 50')).toBeOnTheScreen();
+  expect(screen.queryByText('Van 0')).toBeNull();
 });
 
 test('after an offline restart numbers are searched, and catch up on reconnect', async () => {

@@ -58,6 +58,7 @@ export function FilterSheet<Value extends string>({
 }: FilterProps<Value> & { onClose: () => void }): ReactNode {
   const t = useCommonStrings();
   const [search, setSearch] = useState('');
+  const isSearchable = options.length >= SEARCH_FROM;
   const toggleValue = useStableCallback((value: string, checked: boolean) =>
     onChange(checked ? [...values, value as Value] : values.filter((it) => it !== value)),
   );
@@ -65,6 +66,7 @@ export function FilterSheet<Value extends string>({
   return (
     <Sheet
       title={label}
+      fullHeight={isSearchable}
       onClose={onClose}
       footer={
         <>
@@ -78,9 +80,7 @@ export function FilterSheet<Value extends string>({
         </>
       }
     >
-      {options.length >= SEARCH_FROM && (
-        <SearchField label={t('find')} value={search} onChangeText={setSearch} />
-      )}
+      {isSearchable && <SearchField label={t('find')} value={search} onChangeText={setSearch} />}
       <Divided>
         {matching.slice(0, MAX_SHOWN).map((option) => (
           <OptionRow

@@ -1,3 +1,5 @@
+import sortBy from 'lodash/sortBy';
+
 import type { FetchContext } from '@/lib/data';
 import type { Line } from '@domain/line';
 import { type SyncCursor, type SyncPage, unpackLines } from '@domain/line-codec';
@@ -7,6 +9,7 @@ const PAGE = 3000;
 
 /** The device's copy of every open line of the company. */
 export interface LineBook {
+  /** Sorted by number. */
   all: Line[];
   byId: ReadonlyMap<string, Line>;
   /** Its month is the one that each line's monthSpend belongs to. */
@@ -16,7 +19,7 @@ export interface LineBook {
 }
 
 export function lineBook(lines: Iterable<Line>, cursor: SyncCursor, complete = true): LineBook {
-  const all = [...lines];
+  const all = sortBy([...lines], (line) => Number(line.msisdn));
   return { all, byId: new Map(all.map((line) => [line.id, line])), cursor, complete };
 }
 

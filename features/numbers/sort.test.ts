@@ -29,13 +29,13 @@ test('digits count as numbers, case is ignored, and lines with no label come las
   expect(byLabel(labels, true)).toEqual(['Gate', 'Émile', 'Driver 10', 'driver 2', null]);
 });
 
-test('tariffs sort by name, and equal lines by number', () => {
+test('tariffs sort by name, and equal lines keep their order', () => {
   const [first, second, third] = numbered([
     { tariffId: 'a' },
     { tariffId: 'z' },
     { tariffId: 'a' },
   ]);
-  expect(sortLines([third, second, first], { key: 'tariff', descending: true }, NAMES)).toEqual([
+  expect(sortLines([first, second, third], { key: 'tariff', descending: true }, NAMES)).toEqual([
     first,
     third,
     second,

@@ -35,7 +35,6 @@ function alphabetical(text: string | null): Rank {
     .replace(/\d+/g, (digits) => digits.padStart(12, '0'));
 }
 
-const numberRank = (line: Line): Rank => Number(line.msisdn);
 const labelRank = weakMemo((line: Line) => alphabetical(line.label));
 
 /** For the few names that thousands of lines share. */
@@ -45,7 +44,7 @@ function sharedRank(nameOf: (line: Line) => string | null): (line: Line) => Rank
 }
 
 const RANKS: Record<SortKey, (names: Names) => (line: Line) => Rank> = {
-  number: () => numberRank,
+  number: () => (line) => Number(line.msisdn),
   label: () => labelRank,
   costCentre: () => sharedRank((line) => line.costCentre),
   tariff: (names) => sharedRank((line) => names.tariff(line.tariffId)),
@@ -73,11 +72,9 @@ function orderByRank(lines: Line[], rankOf: (line: Line) => Rank, descending: bo
   return sorted;
 }
 
-const byNumber = weakMemo((lines: Line[]) => orderByRank(lines, numberRank, false));
-
-/** Lines with no value come last either way, and equal ones stay in the order of their numbers. */
+/** Lines with no value come last either way, and equal ones keep their order. */
 export function sortLines(lines: Line[], { key, descending }: Sort, names: Names): Line[] {
-  return orderByRank(byNumber(lines), RANKS[key](names), descending);
+  return orderByRank(lines, RANKS[key](names), descending);
 }
 
 /** Does ahead of time the work that the first sort by label would have to do. */

@@ -8,7 +8,7 @@ import { space } from '@/lib/theme';
 import type { Line } from '@domain/line';
 
 import { useStrings } from '../locales';
-import { selectOnly } from '../selection';
+import { countSelected, selectOnly, useSelection } from '../selection';
 
 const UNKNOWN_IN_PLACE = 5;
 
@@ -22,6 +22,7 @@ interface PastedNoticeProps {
 export function PastedNotice({ search, book, matches }: PastedNoticeProps): ReactNode {
   const t = useStrings();
   const common = useCommonStrings();
+  const selection = useSelection();
   const [listing, setListing] = useState(false);
   const entries = useMemo(() => listedNumbers(search), [search]);
   const unknown = useMemo(
@@ -31,6 +32,8 @@ export function PastedNotice({ search, book, matches }: PastedNoticeProps): Reac
   // Until every line is here, a number that is missing may yet come.
   if (entries.length === 0 || !book.complete) return null;
 
+  const isSelectionExact =
+    selection.size === matches.length && countSelected(matches, selection) === matches.length;
   const found = entries.length - unknown.length;
   const cut = unknown.length > UNKNOWN_IN_PLACE;
   const numbers = unknown.slice(0, UNKNOWN_IN_PLACE).join(', ') + (cut ? '…' : '');
@@ -52,7 +55,7 @@ export function PastedNotice({ search, book, matches }: PastedNoticeProps): Reac
             </Text>
           )}
         </Column>
-        {matches.length > 0 && (
+        {matches.length > 0 && !isSelectionExact && (
           <Button small label={t('pasted.select')} onPress={() => selectOnly(matches)} />
         )}
         {cut && (

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import sortBy from 'lodash/sortBy';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactNode, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -27,7 +26,7 @@ export function Activation({ offer, catalogue, book, skipped }: ActivationProps)
   const t = useStrings();
   const eligible = useMemo(() => {
     const leftOut = new Set(Object.values(skipped).flat());
-    return sortBy(book.all, 'msisdn').filter(({ id }) => !leftOut.has(id));
+    return book.all.filter(({ id }) => !leftOut.has(id));
   }, [book, skipped]);
   const otherCount = book.all.length - eligible.length;
   const [showOthers, setShowOthers] = useState(eligible.length === 0 && otherCount > 0);
