@@ -1,6 +1,8 @@
-import { spawnSync } from 'node:child_process';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 
 import { LOCAL_SECRETS } from './backend/project';
+import { startBackend } from './backend/start';
 import { EXPO_ENV } from './web/site';
 
 const STEPS = {
@@ -32,12 +34,29 @@ if (unknownStep) {
   );
 }
 
-for (const [name, command] of Object.entries(STEPS)) {
-  if (!stepNames.includes(name)) continue;
-  const { status } = spawnSync('npx', command, {
+/** Resolves to true if `command` exits with status 0. */
+async function runCommand(command: string[]): Promise<boolean> {
+  const child = spawn('npx', command, {
     stdio: 'inherit',
     // A deployer's .env holds a secret too, so the bundles are made with secrets in reach.
     env: { ...process.env, ...EXPO_ENV, ...LOCAL_SECRETS },
   });
-  if (status !== 0) process.exit(status ?? 1);
+  await once(child, 'exit');
+  return child.exitCode === 0;
 }
+
+async function runSteps(): Promise<void> {
+  for (const [name, command] of Object.entries(STEPS)) {
+    if (!stepNames.includes(name)) continue;
+    const commands = [command];
+    // The web build for the browser step uses the CPU time that Jest leaves idle.
+    if (name === 'jest' && stepNames.includes('browser')) {
+      await startBackend();
+      commands.push(['tsx', 'dev/web/build-in-background.ts']);
+    }
+    const results = await Promise.all(commands.map(runCommand));
+    if (results.includes(false)) process.exit(1);
+  }
+}
+
+void runSteps();

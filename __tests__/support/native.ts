@@ -50,6 +50,7 @@ afterEach(async () => {
   await cleanupAsync();
   device.setOnline(true);
   await signOut();
+  jest.clearAllMocks();
 });
 
 afterAll(() => supabase().auth.stopAutoRefresh());

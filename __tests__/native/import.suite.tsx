@@ -8,8 +8,6 @@ import { createCompany } from '@/dev/fixtures/company';
 import { apiAs } from '../support/api';
 import { launch, press, setOnline } from '../support/native';
 
-jest.mock('expo-document-picker');
-
 // Hermes has none, so a phone unpacks a workbook in JavaScript.
 delete globalThis.DecompressionStream;
 

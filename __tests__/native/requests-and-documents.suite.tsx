@@ -16,8 +16,6 @@ import {
 } from '../support/pickers';
 import { createSpendingCompany } from '../support/spending-company';
 
-jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
-
 test('a request takes a shot, a photo and a file, asking for each permission only then', async () => {
   const { company, api } = await managedCompany();
   const [shot, photo, statement] = [pngOfSize(2048), pngOfSize(4096), blankPdf()];

@@ -9,10 +9,6 @@ import { builtReport, downloadReport } from '@/dev/fixtures/reports';
 import { billedCompany, forMarch } from '../support/billed-company';
 import { fill, launch, press, setOnline } from '../support/native';
 
-// These open the system's own screens.
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
-
 // The preset's file system lives in memory, and does not go to the network by itself.
 jest.spyOn(File, 'downloadFileAsync').mockImplementation(async (url, { uri }) => {
   const file = new File(uri);
