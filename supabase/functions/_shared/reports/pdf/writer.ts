@@ -86,7 +86,8 @@ export async function openPdf({ scope, content, pace }: WriterSetup): Promise<Wr
           (ofParts ? `${ofParts.name} · ` : '') + PAGE_NAMES[language](number, count),
       );
       addPages(document, pages, `${scope.companyName} · ${title}`);
-      return { chunks: [await document.save()] };
+      // An incremental save appends to the template without traversing its objects.
+      return { chunks: [await document.save({ incremental: true })] };
     },
   };
 }
