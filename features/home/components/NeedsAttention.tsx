@@ -80,13 +80,20 @@ function useAccountConcerns(accounts: Account[]): Concern[] {
 function useDocumentConcerns(): Concern[] {
   const t = useStrings();
   const format = useFormat();
-  const documents = useDocuments({ states: ['pending'] }).data?.rows ?? [];
+  const page = useDocuments({ states: ['pending'] }).data;
+  const documents = page?.rows ?? [];
+  // With another page to read, neither the count nor the nearest deadline is known.
+  const hasMore = Boolean(page?.next);
   const [firstDue] = sortBy(documents, 'signBy');
   if (!firstDue) return [];
   return [
     {
-      title: t('attention.documents', { count: documents.length }),
-      hint: t('attention.documentsHint', { date: format.date(firstDue.signBy, 'numericDate') }),
+      title: t(hasMore ? 'attention.moreDocuments' : 'attention.documents', {
+        count: documents.length,
+      }),
+      hint: hasMore
+        ? t('attention.moreDocumentsHint')
+        : t('attention.documentsHint', { date: format.date(firstDue.signBy, 'numericDate') }),
       icon: Signature,
       tone: 'warning',
       href: documents.length === 1 ? `/documents/${firstDue.id}` : '/documents',
