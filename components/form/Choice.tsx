@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Minus from 'lucide-react-native/icons/minus';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radius, shadows, space } from '@/lib/theme';
@@ -18,13 +18,17 @@ function ChoiceRow({ checked, onChange, ...row }: ChoiceProps): ReactNode {
 }
 
 /** The drawing alone, for a control that has the checkbox role itself. */
-export function CheckMark({ checked }: { checked: boolean | 'mixed' }): ReactNode {
+export const CheckMark = memo(function CheckMark({
+  checked,
+}: {
+  checked: boolean | 'mixed';
+}): ReactNode {
   return (
     <View style={[styles.box, checked && styles.on]}>
       {checked && <Icon glyph={checked === 'mixed' ? Minus : Check} size={14} color="onNavy" />}
     </View>
   );
-}
+});
 
 export function CheckRow(props: ChoiceProps): ReactNode {
   return <ChoiceRow {...props} role="checkbox" accessory={<CheckMark checked={props.checked} />} />;

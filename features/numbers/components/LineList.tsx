@@ -49,7 +49,7 @@ export function LineList({ selecting, ...results }: Results & { selecting: boole
       <Row>
         <SearchBox
           value={view.q}
-          onChange={(q) => changeView({ q })}
+          onChange={changeView}
           placeholder={t('search.short')}
           style={styles.fill}
         />

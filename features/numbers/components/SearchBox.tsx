@@ -1,23 +1,29 @@
 import debounce from 'lodash/debounce';
-import { type ReactNode, type Ref, useEffect, useState } from 'react';
+import { memo, type ReactNode, type Ref, useEffect, useState } from 'react';
 import type { StyleProp, TextInput, ViewStyle } from 'react-native';
 
 import { SearchField } from '@/components/form';
 
 import { useStrings } from '../locales';
+import type { ChangeView } from '../use-view';
 import { SEARCH_DEBOUNCE_MS } from '../view';
 
 interface SearchBoxProps {
   ref?: Ref<TextInput>;
   value: string;
-  onChange: (text: string) => void;
+  onChange: ChangeView;
   /** A key has asked to go on from the field to the results. */
   onLeave?: () => void;
   placeholder: string;
   style: StyleProp<ViewStyle>;
 }
 
-export function SearchBox({ value, onChange, onLeave, ...field }: SearchBoxProps): ReactNode {
+export const SearchBox = memo(function SearchBox({
+  value,
+  onChange,
+  onLeave,
+  ...field
+}: SearchBoxProps): ReactNode {
   const t = useStrings();
   /** What has been typed and not yet searched for. */
   const [draft, setDraft] = useState<string | null>(null);
@@ -28,7 +34,7 @@ export function SearchBox({ value, onChange, onLeave, ...field }: SearchBoxProps
   function type(typed: string): void {
     setDraft(typed);
     afterPause(() => {
-      onChange(typed);
+      onChange({ q: typed });
       setDraft(null);
     });
   }
@@ -54,4 +60,4 @@ export function SearchBox({ value, onChange, onLeave, ...field }: SearchBoxProps
       }}
     />
   );
-}
+});

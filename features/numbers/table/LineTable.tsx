@@ -27,6 +27,8 @@ import { useTableKeys } from './use-table-keys';
 const HEAD_ID = `${TABLE_ID}-head`;
 const ONE_LINE_OF_TOOLS = 760;
 
+const focusTable = (): void => focusById(TABLE_ID);
+
 /** How the table stands to the detail beside it and to other screens. */
 export interface TablePlace {
   /** False while another screen is in front. */
@@ -65,7 +67,7 @@ export function LineTable({
 
   useTopOnNewView(list, view);
   // The focus would go with the detail when it closes.
-  useEffect(() => (isOpen ? () => focusById(TABLE_ID) : undefined), [isOpen]);
+  useEffect(() => (isOpen ? focusTable : undefined), [isOpen]);
   useTableKeys({
     active,
     cursor,
@@ -100,8 +102,8 @@ export function LineTable({
         <SearchBox
           ref={search}
           value={view.q}
-          onChange={(q) => changeView({ q })}
-          onLeave={() => focusById(TABLE_ID)}
+          onChange={changeView}
+          onLeave={focusTable}
           placeholder={t(isOpen ? 'search.short' : 'search.long')}
           style={toolsFit ? styles.searchBeside : styles.searchAbove}
         />

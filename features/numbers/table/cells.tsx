@@ -1,8 +1,8 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { Column, Row, Text, type TextProps } from '@/components/ui';
-import { lineName, StatusBadge } from '@/features/lines';
+import { Column, Money, Row, Text, type TextProps } from '@/components/ui';
+import { isOverLimit, lineName, StatusBadge } from '@/features/lines';
 import type { Format } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 import type { Line } from '@domain/line';
@@ -127,10 +127,19 @@ export function renderCell(
     case 'status':
       return <StatusCell key={key} width={width} status={line.status} />;
     case 'spend':
-      return (
+      return isOverLimit(line) ? (
         <ViewCell key={key} width={width} style={styles.lastCell}>
           <Spend bare line={line} />
         </ViewCell>
+      ) : (
+        <Money
+          key={key}
+          bare
+          role="cell"
+          align="right"
+          amount={line.monthSpend}
+          style={[styles.textCell, styles.lastCell, { width }]}
+        />
       );
   }
 }
