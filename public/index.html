@@ -38,6 +38,14 @@
       textarea:focus-visible {
         outline: none;
       }
+      /* Rows have a fixed size. React Native for Web would give each of their views a paint layer. */
+      [role='grid'] [role='row'] {
+        contain: strict;
+      }
+      [role='grid'] [role='row'] * {
+        position: static;
+        z-index: auto;
+      }
     </style>
   </head>
   <body>

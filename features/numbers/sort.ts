@@ -54,6 +54,13 @@ const RANKS: Record<SortKey, (names: Names) => (line: Line) => Rank> = {
   spend: () => (line) => line.monthSpend,
 };
 
+/** Ascending, without null. The built-in orders are several times as fast as a comparator. */
+function sortRanks(ranks: Rank[]): Rank[] {
+  const numbers = new Float64Array(ranks.filter((rank) => typeof rank === 'number'));
+  const strings = ranks.filter((rank) => typeof rank === 'string');
+  return [...numbers.sort(), ...strings.sort()];
+}
+
 /** Sorts the distinct ranks, of which most columns have only a few. */
 function orderByRank(lines: Line[], rankOf: (line: Line) => Rank, descending: boolean): Line[] {
   const linesByRank = new Map<Rank, Line[]>();
@@ -63,10 +70,8 @@ function orderByRank(lines: Line[], rankOf: (line: Line) => Rank, descending: bo
     if (group) group.push(line);
     else linesByRank.set(rank, [line]);
   }
-  const direction = descending ? -1 : 1;
-  const ranks = [...linesByRank.keys()]
-    .filter((rank) => rank !== null)
-    .sort((a, b) => (a < b ? -direction : direction));
+  const ranks = sortRanks([...linesByRank.keys()]);
+  if (descending) ranks.reverse();
   const sorted: Line[] = [];
   for (const rank of [...ranks, null]) linesByRank.get(rank)?.forEach((line) => sorted.push(line));
   return sorted;
