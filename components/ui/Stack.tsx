@@ -1,3 +1,4 @@
+import mapValues from 'lodash/mapValues';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
@@ -10,9 +11,7 @@ export interface StackProps extends ViewProps {
 }
 
 export function Column({ gap, grow, style, ...props }: StackProps): ReactNode {
-  // Not the `gap` shorthand, which on the web would win over a rowGap or columnGap in `style`.
-  const gaps = gap && { rowGap: space[gap], columnGap: space[gap] };
-  return <View {...props} style={[gaps, grow && styles.grow, style]} />;
+  return <View {...props} style={[gap && gapStyles[gap], grow && styles.grow, style]} />;
 }
 
 interface RowProps extends StackProps {
@@ -39,3 +38,6 @@ const styles = StyleSheet.create({
   wrap: { flexWrap: 'wrap' },
   top: { alignItems: 'flex-start' },
 });
+
+// Not the `gap` shorthand, which on the web would win over a rowGap or columnGap in `style`.
+const gapStyles = StyleSheet.create(mapValues(space, (gap) => ({ rowGap: gap, columnGap: gap })));

@@ -19,11 +19,8 @@ export function useSession(): Session {
 
 export function SessionProvider({ children }: { children: ReactNode }): ReactNode {
   const session = useSession();
-  const language = useLanguage();
-  const online = useOnline();
   const profile = session.status === 'signedIn' ? session.profile : null;
   const personId = profile?.id;
-  const getsMail = profile?.role === 'coordinator';
 
   useEffect(() => followAuth(), []);
 
@@ -32,11 +29,6 @@ export function SessionProvider({ children }: { children: ReactNode }): ReactNod
     const stops = [startPulse(), watch(profileResource())];
     return () => stops.forEach((stop) => stop());
   }, [personId]);
-
-  useEffect(() => {
-    // A failure is made good on the next reconnect or start.
-    if (getsMail && online) saveMailLanguage(language).catch(() => undefined);
-  }, [personId, getsMail, online, language]);
 
   return <ProfileContext value={profile}>{children}</ProfileContext>;
 }
@@ -51,4 +43,19 @@ export function useCoordinator(): Coordinator {
   const profile = useProfile();
   if (profile.role !== 'coordinator') throw new Error('This screen is for coordinators');
   return profile;
+}
+
+/** Has a coordinator's mail written in the app's language. Mount it after `restoreLanguage`. */
+export function MailLanguageSync(): ReactNode {
+  const profile = use(ProfileContext);
+  const coordinatorId = profile?.role === 'coordinator' ? profile.id : null;
+  const language = useLanguage();
+  const online = useOnline();
+
+  useEffect(() => {
+    // A failed call is repeated on the next reconnect or start.
+    if (coordinatorId && online) saveMailLanguage(language).catch(() => undefined);
+  }, [coordinatorId, online, language]);
+
+  return null;
 }

@@ -43,8 +43,7 @@ function sharedRank(nameOf: (line: Line) => string | null): (line: Line) => Rank
   return (line) => rank(nameOf(line));
 }
 
-const RANKS: Record<SortKey, (names: Names) => (line: Line) => Rank> = {
-  number: () => (line) => Number(line.msisdn),
+const RANKS: Record<Exclude<SortKey, 'number'>, (names: Names) => (line: Line) => Rank> = {
   label: () => labelRank,
   costCentre: () => sharedRank((line) => line.costCentre),
   tariff: (names) => sharedRank((line) => names.tariff(line.tariffId)),
@@ -77,8 +76,9 @@ function orderByRank(lines: Line[], rankOf: (line: Line) => Rank, descending: bo
   return sorted;
 }
 
-/** Lines with no value come last either way, and equal ones keep their order. */
+/** `lines` must be sorted by number. Equal ones keep that order, and those with no value come last. */
 export function sortLines(lines: Line[], { key, descending }: Sort, names: Names): Line[] {
+  if (key === 'number') return descending ? [...lines].reverse() : lines;
   return orderByRank(lines, RANKS[key](names), descending);
 }
 

@@ -4,34 +4,42 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect, useState } from 'react';
 
 import { SectionStack, ToastHost } from '@/components/shell';
-import { SessionProvider } from '@/context/session';
+import { MailLanguageSync, SessionProvider } from '@/context/session';
 import { PageMemory } from '@/features/auth';
 import { restoreLanguage } from '@/lib/i18n';
 import { FONT_FILES } from '@/lib/platform/fonts';
 import { keepInstalled } from '@/lib/platform/installation';
 import { missingSettings } from '@/lib/settings';
 
+import { OfflineCopySync } from './OfflineCopySync';
 import { SetupScreen } from '../screens/SetupScreen';
 
 void preventAutoHideAsync();
 
-function App(): ReactNode {
-  if (missingSettings.length > 0) return <SetupScreen />;
+/** Only the screens wait for `isReady`. The session opens and its data loads in the meantime. */
+function App({ isReady }: { isReady: boolean }): ReactNode {
+  if (missingSettings.length > 0) return isReady && <SetupScreen />;
   return (
     <SessionProvider>
-      <SectionStack />
-      <ToastHost />
+      <OfflineCopySync />
+      {isReady && (
+        <>
+          <SectionStack />
+          <ToastHost />
+          <MailLanguageSync />
+        </>
+      )}
     </SessionProvider>
   );
 }
 
 export function Root(): ReactNode {
-  const [ready, setReady] = useState(false);
+  const [isReady, setIsReady] = useState(false);
 
   useEffect(() => {
     // The system font is better than no app.
     void Promise.allSettled([loadAsync(FONT_FILES), restoreLanguage()]).then(() => {
-      setReady(true);
+      setIsReady(true);
       hide();
       keepInstalled();
     });
@@ -41,7 +49,7 @@ export function Root(): ReactNode {
     <>
       <StatusBar style="light" />
       <PageMemory />
-      {ready && <App />}
+      <App isReady={isReady} />
     </>
   );
 }

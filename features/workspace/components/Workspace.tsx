@@ -4,11 +4,8 @@ import type { ReactNode } from 'react';
 
 import { Frame, SideRail, TabBar } from '@/components/shell';
 import { useProfile } from '@/context/session';
-import { useAccounts } from '@/features/accounts';
 import { RequireRole } from '@/features/auth';
-import { useCatalogue } from '@/features/catalogue';
 import { UnsentMessageSender } from '@/features/chat';
-import { useLines } from '@/features/lines';
 
 import { useStrings } from '../locales';
 import { useSections } from '../sections';
@@ -37,14 +34,6 @@ function SectionRail(): ReactNode {
   return <SideRail destinations={useSections()} owner={owner} />;
 }
 
-/** What goes on whichever screen is open, such as keeping the offline copy current. */
-function BackgroundWork(): ReactNode {
-  useLines();
-  useAccounts();
-  useCatalogue();
-  return null;
-}
-
 const frame = (
   <>
     <UnsentMessageSender />
@@ -56,12 +45,7 @@ const frame = (
 );
 
 export function CoordinatorWorkspace(): ReactNode {
-  return (
-    <RequireRole roles={['coordinator']}>
-      <BackgroundWork />
-      {frame}
-    </RequireRole>
-  );
+  return <RequireRole roles={['coordinator']}>{frame}</RequireRole>;
 }
 
 export function StaffWorkspace(): ReactNode {
