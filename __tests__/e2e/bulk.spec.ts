@@ -54,6 +54,25 @@ test('a bulk change is previewed, followed line by line, and its failures are re
   await expect(button(batch, 'Retry failed')).toBeHidden();
 });
 
+test('a line that the preview skipped is not changed without a new preview @phone', async ({
+  page,
+}) => {
+  const company = await createCompany({ lines: [{ status: 'suspended' }, {}] });
+  const api = await apiAs(company.email);
+  await api.change([company.lines[1]], { type: 'suspend', reason: 'lostOrStolen' });
+  await openAs(page, company.email, ALL_SELECTED);
+  await button(bar(page), 'Resume').click();
+  await button(sheet(page), 'Continue').click();
+  await expect(sheet(page)).toContainText('1 number skipped');
+
+  await settlePending(company);
+  await button(sheet(page), 'Confirm').click();
+
+  await expect(sheet(page)).toContainText('A skipped number can now be changed too');
+  await expect(sheet(page)).toContainText('Applies to 2 numbers');
+  expect(await settlePending(company)).toEqual([]);
+});
+
 test('bulk editors touch only what was chosen, and rest while offline @desktop', async ({
   page,
   context,

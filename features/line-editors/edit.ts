@@ -48,8 +48,10 @@ export async function propose(edit: Edit, lineIds: string[], book: LineBook): Pr
 
 export async function carryOut(proposal: Proposal, key: string): Promise<ChangeOutcome> {
   const { edit, lineIds, price } = proposal;
-  if (edit.type !== 'notes')
-    return requestChange({ lineIds, change: edit, shownPrice: price }, key);
+  if (edit.type !== 'notes') {
+    const shownSkippedIds = Object.values(proposal.skipped).flat();
+    return requestChange({ lineIds, change: edit, shownPrice: price, shownSkippedIds }, key);
+  }
 
   // Notes save together or not at all, so one closed line would stop the rest.
   const closed = new Set(proposal.skipped.not_found);

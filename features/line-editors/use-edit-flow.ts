@@ -37,7 +37,9 @@ export function useEditFlow({ book, lineIds, line, onSent }: Scope): EditFlow {
       try {
         return checked(await carryOut(agreed, key));
       } catch (error) {
-        if (isRefusal(error, 'price_changed')) setProposal(await ask(agreed.edit, agreed.lineIds));
+        if (isRefusal(error, 'price_changed') || isRefusal(error, 'preview_changed')) {
+          setProposal(await ask(agreed.edit, agreed.lineIds));
+        }
         throw error;
       }
     },

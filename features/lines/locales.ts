@@ -15,6 +15,7 @@ export const useStrings = defineStrings('lines', {
       no_change: 'It is already set this way',
       not_offered: 'The operator no longer offers this',
       price_changed: 'The price has changed. Check the new one and confirm again.',
+      preview_changed: 'A skipped number can now be changed too. Check the list and confirm again.',
       forward_to_self: 'A number cannot forward calls to itself',
       changed_since: 'A colleague has just changed this. Check it and save again.',
       too_many_lines: 'That is too many numbers for one change',
@@ -37,6 +38,8 @@ export const useStrings = defineStrings('lines', {
       no_change: 'Це вже так налаштовано',
       not_offered: 'Оператор більше цього не пропонує',
       price_changed: 'Ціна змінилася. Перевірте нову та підтвердьте ще раз.',
+      preview_changed:
+        'Пропущений номер тепер теж можна змінити. Перевірте список і підтвердьте ще раз.',
       forward_to_self: 'Номер не може переадресовувати дзвінки на себе',
       changed_since: 'Ці дані щойно змінив хтось із колег. Перевірте та збережіть ще раз.',
       too_many_lines: 'Забагато номерів для однієї зміни',

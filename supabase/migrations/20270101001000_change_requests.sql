@@ -230,13 +230,21 @@ declare
   v_company uuid := private.company_of(p_coordinator_id);
   v_result jsonb := private.recall(p_coordinator_id, p_key, p_request);
   v_revision bigint;
+  v_plan private.planned_change[];
 begin
   if v_result is not null then return v_result; end if;
   v_revision := private.next_revision(v_company);
+  v_plan := private.plan_change(
+    v_company, private.uuids(p_request -> 'lineIds'), p_request -> 'change'
+  );
+  if exists (
+    select line_id from unnest(v_plan) where refusal is null
+    intersect select unnest(private.uuids(p_request -> 'shownSkippedIds'))
+  ) then
+    perform private.refuse(409, 'preview_changed');
+  end if;
   v_result := private.open_operations(
-    p_coordinator_id, v_revision, p_request -> 'change',
-    private.plan_change(v_company, private.uuids(p_request -> 'lineIds'), p_request -> 'change'),
-    p_request -> 'shownPrice'
+    p_coordinator_id, v_revision, p_request -> 'change', v_plan, p_request -> 'shownPrice'
   );
   return private.remember(p_coordinator_id, p_key, p_request, v_result);
 end $$;

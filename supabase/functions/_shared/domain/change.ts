@@ -60,7 +60,11 @@ export const changePreviewRequestSchema = z.object({
   lineIds: lineIdsSchema,
   change: z.discriminatedUnion('type', [...changeSchema.options, offerChangeSchema]),
 });
-export const changeRequestSchema = changePreviewRequestSchema.extend({ shownPrice: priceSchema });
+export const changeRequestSchema = changePreviewRequestSchema.extend({
+  shownPrice: priceSchema,
+  /** The lines that the preview listed as skipped. The request is refused if one would now change. */
+  shownSkippedIds: z.array(z.guid()).max(MAX_LINES_A_BATCH, 'too_many_lines').optional(),
+});
 export type ChangeRequest = z.infer<typeof changeRequestSchema>;
 
 export const changePreviewSchema = z.object({
