@@ -56,7 +56,6 @@ export const useStrings = defineStrings('import', {
       hint: 'The import is kept in Activity, with each value before and after.',
       details: 'See what changed',
       select: 'Select for more changes',
-      toNumbers: 'Back to Numbers',
       another: 'Import another file',
     },
     errors: {
@@ -67,6 +66,8 @@ export const useStrings = defineStrings('import', {
       table_not_utf8:
         'This file cannot be read. Save it as CSV UTF-8, or as XLSX with no password.',
       table_damaged: 'The file is damaged, or is not a workbook. Save it again as XLSX.',
+      table_stray_cell:
+        'A sheet has a cell far outside its table. Find it with Ctrl+End and delete it, or copy the table to a new workbook.',
       table_empty: 'The file has no rows to import.',
       table_open_quote:
         'Row {{row, number}} has a quotation mark out of place. Correct it, or save the file as XLSX.',
@@ -75,6 +76,8 @@ export const useStrings = defineStrings('import', {
       import_digits_cut:
         'The spreadsheet has cut this number’s digits. Format the column as text and enter it again.',
       import_repeated_number: 'Row {{otherRow, number}} has the same number with different values',
+      import_other_header:
+        'This row is under a different header, in row {{otherRow, number}}. Import that part as its own file.',
       import_formula_failed: 'A formula has failed in this cell',
       import_extra_cells:
         'The row has more cells than the header. Put a value such as 250,50 in quotation marks.',
@@ -140,7 +143,6 @@ export const useStrings = defineStrings('import', {
       hint: 'Імпорт збережено в історії змін разом зі старими та новими значеннями.',
       details: 'Переглянути зміни',
       select: 'Вибрати для інших змін',
-      toNumbers: 'До номерів',
       another: 'Імпортувати інший файл',
     },
     errors: {
@@ -151,6 +153,8 @@ export const useStrings = defineStrings('import', {
       table_not_utf8:
         'Цей файл не вдається прочитати. Збережіть його як CSV UTF-8 або як XLSX без пароля.',
       table_damaged: 'Файл пошкоджений або не є книгою Excel. Збережіть його ще раз як XLSX.',
+      table_stray_cell:
+        'На аркуші є клітинка далеко поза таблицею. Знайдіть її через Ctrl+End і видаліть або скопіюйте таблицю в нову книгу.',
       table_empty: 'У файлі немає рядків для імпорту.',
       table_open_quote:
         'У рядку {{row, number}} лапки стоять не на місці. Виправте їх або збережіть файл як XLSX.',
@@ -159,6 +163,8 @@ export const useStrings = defineStrings('import', {
       import_digits_cut:
         'Таблиця обрізала цифри цього номера. Задайте стовпцю текстовий формат і введіть номер знову.',
       import_repeated_number: 'У рядку {{otherRow, number}} той самий номер з іншими значеннями',
+      import_other_header:
+        'Цей рядок стоїть під іншим заголовком, у рядку {{otherRow, number}}. Імпортуйте цю частину окремим файлом.',
       import_formula_failed: 'У цій клітинці помилка формули',
       import_extra_cells:
         'У рядку більше клітинок, ніж у заголовку. Візьміть значення на зразок 250,50 у лапки.',

@@ -35,6 +35,31 @@ test('a CSV from a Ukrainian Excel, with a title, BOM, CRLF and empty rows', asy
   expect(await preview(Buffer.from(text))).toEqual(clean(CANTEEN));
 });
 
+test('rows under a shorter header above the main one are errors', async () => {
+  const file = csv(
+    'Number;Label',
+    '0501234568;Gate',
+    'Number;Label;Limit',
+    '0501234567;Їдальня;250,50',
+  );
+  expect(await preview(file)).toEqual({ ...clean(CANTEEN), errors: [[2, 'import_other_header']] });
+});
+
+test('rows under a second header with swapped columns are errors', async () => {
+  const file = csv(
+    'Number;Label;Limit',
+    '0501234567;Їдальня;250,50',
+    'Number;Limit;Label',
+    '0501234568;100;200',
+  );
+  expect(await preview(file)).toEqual({ ...clean(CANTEEN), errors: [[4, 'import_other_header']] });
+});
+
+test('a mistyped number in the first row of a file with no header is an error', async () => {
+  const file = csv('050 123 45 6;Іван', '0501234567;Олена');
+  expect((await preview(file)).errors).toEqual([[1, 'invalid_phone']]);
+});
+
 test('number cells of a workbook, on the sheet after a summary', async () => {
   const file = await workbook({
     Summary: [['Company register'], ['Account', 'Number'], ['2950 0417', 3]],

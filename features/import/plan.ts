@@ -73,6 +73,10 @@ function readRows(table: Table, mapping: Mapping, lines: KnownLine[]): ReadRow[]
   return table.rows.map((source: TableRow) => {
     const textOf = (field: Field): string => source.cells[mapping[field] ?? -1] ?? '';
     const number = textOf('msisdn');
+    if (source.otherHeaderRow) {
+      const causes = [{ code: 'import_other_header', otherRow: source.otherHeaderRow }];
+      return { row: source.number, number, line: undefined, notes: {}, causes };
+    }
     const msisdn = byNumber.has(number) ? number : parsePhone(number);
     const line = byNumber.get(msisdn ?? '');
     const causes: Cause[] = line ? [] : [{ code: numberFault(number, msisdn) }];

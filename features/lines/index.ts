@@ -6,5 +6,6 @@ export { OperationBadge, STATE_TONES, STATUS_TONES, StatusBadge } from './compon
 export { isOverLimit, isUnused } from './flags';
 export { lineFullName, lineName } from './naming';
 export { listedNumbers, prepareSearch, searchLines, unknownNumbers } from './search';
+export { createSelectionHref, storeSearch, useStoredSearch } from './search-params';
 export { useLines } from './store';
 export type { LineBook } from './sync';

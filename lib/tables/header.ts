@@ -1,5 +1,7 @@
+import isEqual from 'lodash/isEqual';
 import maxBy from 'lodash/maxBy';
 
+import { headingKey } from './cells';
 import type { Table, TableRow, TableShape } from './types';
 
 /** The header is among this many first rows that are not empty. */
@@ -8,6 +10,7 @@ export const HEADER_WITHIN = 30;
 // Exports write ="0501234567" or '0501234567 to stop a spreadsheet reading digits as a number.
 const GUARDED_DIGITS = /^(?:="(\+?\d+)"|'(\+?\d+))$/;
 
+const FIVE_DIGITS = /(?:\d\D*){5}/;
 const TOTAL = /^((grand )?total|разом|[ву]сього|підсумок):?$/i;
 
 /** Null for a row with nothing in it. */
@@ -18,29 +21,60 @@ export function toRow(values: string[], index: number): TableRow | null {
 
 export const filledCount = (row: TableRow): number => row.cells.filter(Boolean).length;
 
+/** True for a phone number, an id or a date, even a mistyped one. No heading has so many digits. */
+const hasLongNumber = (row: TableRow): boolean => row.cells.some((cell) => FIVE_DIGITS.test(cell));
+
+const getHeaderKey = (row: TableRow): string => row.cells.map(headingKey).join(' ').trimEnd();
+
+function countKnownHeadings(row: TableRow, shape: TableShape): number {
+  return new Set(row.cells.filter(shape.isHeading)).size;
+}
+
+function isData(row: TableRow, shape: TableShape): boolean {
+  return row.cells.some((cell) => shape.isValue?.(cell));
+}
+
+function findHeader(rows: TableRow[], shape: TableShape): TableRow | undefined {
+  const top = rows.slice(0, HEADER_WITHIN);
+  const firstData = top.find((row) => isData(row, shape))?.number ?? Infinity;
+  // A lone cell is a title, even when it reads like a heading.
+  const candidates = top.filter((row) => filledCount(row) > 1 && !isData(row, shape));
+  const countKnown = (row: TableRow): number => countKnownHeadings(row, shape);
+  const named = candidates.filter((row) => countKnown(row) > 0);
+  const aboveData = candidates.filter((row) => row.number < firstData && !hasLongNumber(row));
+  return maxBy(named, countKnown) ?? maxBy(aboveData, filledCount);
+}
+
+/** The rows under any header. Files that were joined end to end have several. */
+function collectDataRows(rows: TableRow[], header: TableRow, shape: TableShape): TableRow[] {
+  const dataRows: TableRow[] = [];
+  let isBelowHeader = false;
+  let otherHeaderRow: number | undefined;
+  for (const row of rows) {
+    const isHeader =
+      isEqual(row.cells, header.cells) ||
+      (!hasLongNumber(row) && countKnownHeadings(row, shape) > 1);
+    if (isHeader) {
+      isBelowHeader = true;
+      otherHeaderRow = getHeaderKey(row) === getHeaderKey(header) ? undefined : row.number;
+    } else if (isBelowHeader) {
+      dataRows.push(otherHeaderRow ? { ...row, otherHeaderRow } : row);
+    }
+  }
+  return dataRows;
+}
+
 /** Splits rows into the header and the data, and drops the titles above and the total below. */
 export function toTable(sheet: string | null, rows: TableRow[], shape: TableShape): Table {
-  const known = (row: TableRow): number => new Set(row.cells.filter(shape.isHeading)).size;
-  const isData = (row: TableRow): boolean => row.cells.some((cell) => shape.isValue?.(cell));
-
-  const top = rows.slice(0, HEADER_WITHIN);
-  const firstData = top.find(isData)?.number;
-  // A lone cell is a title, even when it reads like a heading.
-  const candidates = top.filter((row) => filledCount(row) > 1 && !isData(row));
-  const named = candidates.filter((row) => known(row) > 0);
-  const aboveData = candidates.filter((row) => row.number < (firstData ?? Infinity));
-  const header = maxBy(named, known) ?? maxBy(aboveData, filledCount);
+  const header = findHeader(rows, shape);
   if (!header) return { sheet, headings: [], recognised: 0, rows };
 
-  // Files that were joined end to end repeat their header.
-  const repeatsHeader = ({ cells }: TableRow): boolean =>
-    header.cells.every((heading, column) => heading === (cells[column] ?? ''));
-  const isTotal = (row: TableRow): boolean =>
-    row === rows.at(-1) && TOTAL.test(row.cells.find(Boolean) ?? '') && !isData(row);
+  const lastRow = rows.at(-1) ?? header;
+  const endsWithTotal = TOTAL.test(lastRow.cells.find(Boolean) ?? '') && !isData(lastRow, shape);
   return {
     sheet,
     headings: header.cells,
-    recognised: known(header),
-    rows: rows.filter((row) => row.number > header.number && !repeatsHeader(row) && !isTotal(row)),
+    recognised: countKnownHeadings(header, shape),
+    rows: collectDataRows(endsWithTotal ? rows.slice(0, -1) : rows, header, shape),
   };
 }

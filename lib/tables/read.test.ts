@@ -77,6 +77,21 @@ test('the row limit counts data rows, in both formats', async () => {
   expect(await refusalOf(await workbook({ Data: rows(101) }))).toBe('table_too_long');
 });
 
+test('a workbook with a cell far outside its table is not called damaged', async () => {
+  const file = await workbook({ Data: [['Code', 'Price']] }, (book) => {
+    book.getWorksheet('Data').getCell('XFD2000').value = 'x';
+  });
+  expect(await refusalOf(file)).toBe('table_stray_cell');
+});
+
+test('a header repeated in another letter case is the same header', async () => {
+  const [table] = await read(csv('Code;Price', 'a;1', 'CODE;price;', 'b;2'));
+  expect(table.rows).toEqual([
+    { number: 2, cells: ['a', '1'] },
+    { number: 4, cells: ['b', '2'] },
+  ]);
+});
+
 test('a small workbook that unpacks to far more is refused', async () => {
   const rows = Array.from({ length: 50 }, (_, index) => [index + 'x'.repeat(30_000)]);
   const file = await workbook({ Data: rows });

@@ -3,6 +3,8 @@ export interface TableRow {
   number: number;
   /** Trimmed text. A workbook's dates read 2026-03-31 or 2026-03-31 18:00:00. */
   cells: string[];
+  /** The number of the header that this row is under, if it differs from the table's. */
+  otherHeaderRow?: number;
 }
 
 export interface Table {

@@ -9,6 +9,8 @@ import type { Table, TableLimits, TableRow, TableShape } from './types';
 import { unpackedSize } from './unpacked-size';
 
 const SPREADSHEET_DIGITS = 15;
+/** hucre's error for a sheet whose cells span over 20 million positions. It has no code. */
+const SHEET_TOO_LARGE = /spans \d+ rows x \d+ columns/;
 
 function toText(value: CellValue): string {
   if (value instanceof Date) {
@@ -39,8 +41,9 @@ async function openSheets(bytes: Uint8Array, limits: TableLimits): Promise<Sheet
     if (unpackedSize(bytes) <= limits.unpackedMegabytes * MEGABYTE) {
       return (await readXlsx(bytes, { sheets: (it) => !it.hidden && !it.veryHidden })).sheets;
     }
-  } catch {
-    throw new Refusal(422, 'table_damaged');
+  } catch (error) {
+    const hasStrayCell = SHEET_TOO_LARGE.test(String(error));
+    throw new Refusal(422, hasStrayCell ? 'table_stray_cell' : 'table_damaged');
   }
   throw new Refusal(413, 'table_unpacks_too_large', { megabytes: limits.unpackedMegabytes });
 }

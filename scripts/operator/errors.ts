@@ -34,6 +34,7 @@ const REFUSALS: Record<string, string | ((details: RefusalDetails) => string)> =
     `Nothing was settled: another open line has the golden number of operation ${ids}. Close that line, or fail the operation.`,
   table_empty: 'Has no rows of data.',
   table_damaged: 'Is damaged, or is not an XLSX workbook.',
+  table_stray_cell: 'Has a cell far outside its table. Find it with Ctrl+End and delete it.',
   table_not_utf8: 'Is not UTF-8 text. Save it as CSV UTF-8, or as XLSX with no password.',
   table_open_quote: ({ row }) => `Row ${row} has a quotation mark that does not close its value.`,
   table_too_large: ({ megabytes }) => `Is over ${megabytes} MB. Split it into several files.`,

@@ -3,13 +3,11 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 
 import { Button, Card, EmptyState } from '@/components/ui';
+import { createSelectionHref } from '@/features/lines';
 import type { NotesOutcome } from '@domain/notes';
 
 import { useStrings } from '../locales';
 import { ImportPage } from './ImportPage';
-
-/** The numbers are passed in the URL, where Numbers keeps a search of up to 2,000 characters. */
-const MAX_LINKED_NUMBERS = 140;
 
 interface SavedStepProps {
   outcome: NotesOutcome;
@@ -20,21 +18,13 @@ interface SavedStepProps {
 
 export function SavedStep({ outcome, msisdns, onAnother }: SavedStepProps): ReactNode {
   const t = useStrings();
-  const canSelect = msisdns.length <= MAX_LINKED_NUMBERS;
-
-  function selectUpdatedLines(): void {
-    router.dismissTo({ pathname: '/numbers', params: { q: msisdns.join(' '), select: 'all' } });
-  }
+  const selectUpdatedLines = (): void => router.dismissTo(createSelectionHref(msisdns));
 
   return (
     <ImportPage
       action={
         <>
-          {canSelect ? (
-            <Button label={t('saved.select')} onPress={selectUpdatedLines} />
-          ) : (
-            <Button label={t('saved.toNumbers')} onPress={() => router.dismissTo('/numbers')} />
-          )}
+          <Button label={t('saved.select')} onPress={selectUpdatedLines} />
           <Button variant="quiet" label={t('saved.another')} onPress={onAnother} />
         </>
       }

@@ -95,6 +95,12 @@ function toFeed({ path, kind }: FeedFile, table: Table, options: ReadOptions): F
       problems.add(`${name}: Not checked from row ${source.number} on.`);
       break;
     }
+    if (source.otherHeaderRow) {
+      problems.add(
+        `${name}, row ${source.otherHeaderRow}: Is a second, different header. Move its table to another file or sheet.`,
+      );
+      continue;
+    }
     if (overflowsHeader(table, source)) {
       problems.add(
         `${name}, row ${source.number}: Has more cells than the header. Quote values that hold the separator.`,
