@@ -67,3 +67,30 @@ test('history has each change once, newest first, and ends when the line is clos
     await expect(api.rpc(name, ofLine)).rejects.toMatchObject({ code: 'not_found' });
   }
 });
+
+describe('a failed roaming block', () => {
+  async function failBlockThenRequest(services) {
+    const company = await createCompany();
+    const api = await apiAs(company.email);
+    await api.change(company.lines, { type: 'block', services: { roaming: true } });
+    await settlePending(company, 'No answer');
+    await api.change(company.lines, { type: 'block', services });
+    const { operations } = await api.rpc('line_detail', { p_line_id: company.lines[0].id });
+    const { failed } = await api.rpc('unfinished_changes');
+    return { detailStates: operations.map(({ state }) => state), failedCount: failed?.count ?? 0 };
+  }
+
+  test('stays listed after a block of something else', async () => {
+    expect(await failBlockThenRequest({ premiumSms: true })).toEqual({
+      detailStates: ['pending', 'failed'],
+      failedCount: 1,
+    });
+  });
+
+  test('is no longer listed after a block that includes roaming', async () => {
+    expect(await failBlockThenRequest({ premiumSms: true, roaming: true })).toEqual({
+      detailStates: ['pending'],
+      failedCount: 0,
+    });
+  });
+});

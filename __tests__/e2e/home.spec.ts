@@ -1,4 +1,5 @@
-import { settlePending } from '@/dev/fixtures/company';
+import { sql } from '@/dev/backend/database';
+import { createCompany, settlePending } from '@/dev/fixtures/company';
 import { charge } from '@/dev/fixtures/ledger';
 import { feedLedger, recentMonths } from '@/dev/sample/load';
 
@@ -51,18 +52,59 @@ test('selecting a month in the chart shows its total @phone', async ({ page }) =
   await expect(shown(page, /^Spent in/).locator('..')).toContainText('123.45 UAH');
 });
 
-test('a failed change on Home opens Activity filtered to failures @phone', async ({ page }) => {
+async function createFailedChange() {
   const { company, api } = await managedCompany({ lines: [{ label: 'Gate' }, { label: 'Van' }] });
   await api.change([company.lines[0]], { type: 'suspend' });
   await settlePending(company);
   await api.change([company.lines[1]], { type: 'suspend' });
   await settlePending(company, 'The switch did not answer');
-  await openAs(page, company.email);
+  return company;
+}
 
-  await getLink(page, '1 change failed').click();
+test('the details of a failed change open Activity filtered to failures @phone', async ({
+  page,
+}) => {
+  await openAs(page, (await createFailedChange()).email);
+
+  await getLink(page, 'Details: 1 change failed').click();
 
   await expect(shown(page, 'The switch did not answer')).toBeVisible();
   await expect(shown(page, 'Van')).toBeVisible();
   await expect(shown(page, 'Gate')).toBeHidden();
   await expectFinished(page, 'activity-failed');
+});
+
+test('a failed change opens its line, selected @desktop', async ({ page }) => {
+  await openAs(page, (await createFailedChange()).email);
+
+  await page.getByRole('button', { name: '1 change failed' }).click();
+
+  await expectLines(page, ['Van']);
+  await expect(page.getByRole('toolbar')).toContainText('1 selected');
+});
+
+test('long-pending changes open their lines, selected, even if too many for a URL @phone', async ({
+  page,
+}) => {
+  const { company, api } = await managedCompany({ lines: 151 });
+  const { batchId } = await api.change(company.lines.slice(1), { type: 'suspend' });
+  await sql(`update batches set created_at = now() - interval '2 hours' where id = $1`, [batchId]);
+  await openAs(page, company.email);
+
+  await page.getByRole('button', { name: '150 changes still pending' }).click();
+
+  await expect(page.getByRole('toolbar')).toContainText('150 selected');
+});
+
+test('an account in debt opens its lines, selected @phone', async ({ page }) => {
+  const company = await createCompany({
+    accounts: [{ openingBalance: -100 }, { openingBalance: 100_000 }],
+    lines: [{ label: 'Gate' }, { label: 'Van', account: 1 }],
+  });
+  await openAs(page, company.email);
+
+  await getLink(page, 'In debt').click();
+
+  await expectLines(page, ['Gate']);
+  await expect(page.getByRole('toolbar')).toContainText('1 selected');
 });

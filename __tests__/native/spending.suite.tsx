@@ -8,7 +8,7 @@ test('an account in debt opens from Home with its transactions', async () => {
   const { company } = await createSpendingCompany();
   await launch('/', company.email);
 
-  await press(/In debt/, 'link');
+  await press(/^Top up: Account/, 'link');
 
   await expectText('Charges · 1');
   await expectText('−600.00 UAH');

@@ -21,11 +21,15 @@ export function fetchSpenders(month: Day): Promise<Spenders> {
   return rpc('month_spenders', { p_month: month }, spendersSchema);
 }
 
-const countSinceSchema = z.object({ count: z.int(), since: z.string() });
+const changeGroupSchema = z.object({
+  count: z.int(),
+  since: z.string(),
+  msisdns: z.array(z.string()),
+});
 
 export const unfinishedChangesSchema = z.object({
-  failed: countSinceSchema.nullable(),
-  pending: z.array(countSinceSchema),
+  failed: changeGroupSchema.nullable(),
+  pending: z.array(changeGroupSchema),
 });
 export type UnfinishedChanges = z.infer<typeof unfinishedChangesSchema>;
 

@@ -33,8 +33,13 @@ export function tallyUnused(lines: Line[], catalogue: Catalogue, now: number): T
   );
 }
 
-export function countLongPending({ pending }: UnfinishedChanges, now: number): number {
-  return sumBy(pending, ({ since, count }) =>
-    now - Date.parse(since) > LONG_PENDING_MS ? count : 0,
-  );
+export function findLongPending(
+  { pending }: UnfinishedChanges,
+  now: number,
+): { count: number; msisdns: string[] } {
+  const groups = pending.filter(({ since }) => now - Date.parse(since) > LONG_PENDING_MS);
+  return {
+    count: sumBy(groups, 'count'),
+    msisdns: [...new Set(groups.flatMap(({ msisdns }) => msisdns))],
+  };
 }

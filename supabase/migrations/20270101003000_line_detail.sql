@@ -21,6 +21,23 @@ begin
 end $$;
 
 -- What Number detail shows beyond the synced line.
+-- True once a later operation of the same type sets the same services or forwarding conditions.
+create function private.is_superseded(p_operation public.operations) returns boolean
+language sql stable set search_path = '' as $$
+  select exists (
+    select from public.operations later
+    where later.line_id = p_operation.line_id and later.position > p_operation.position
+      and later.type = p_operation.type
+      and coalesce(later.payload -> 'services', later.payload -> 'forwarding', '{}') ?& array(
+        select jsonb_object_keys(
+          coalesce(p_operation.payload -> 'services', p_operation.payload -> 'forwarding')
+        )
+      )
+  )
+$$;
+
+grant execute on function private.is_superseded to authenticated;
+
 create function public.line_detail(p_line_id uuid) returns jsonb
 language plpgsql stable set search_path = '' as $$
 declare
@@ -43,17 +60,15 @@ begin
       left join public.line_months m on m.line_id = line.id and m.month = first_day::date
       order by first_day
     ),
-    -- The newest operation of each type, until a week after it was settled.
+    -- An operation is listed until it is superseded, or a week after it was settled.
     'operations', array(
       select jsonb_build_object(
         'id', id, 'type', type, 'state', state, 'error', error, 'before', before, 'after', payload,
         'at', coalesce(settled_at, created_at)
       )
-      from (
-        select distinct on (type) * from public.operations
-        where line_id = line.id order by type, position desc
-      ) newest
-      where settled_at is null or settled_at > now() - interval '7 days'
+      from public.operations o
+      where line_id = line.id and (settled_at is null or settled_at > now() - interval '7 days')
+        and not private.is_superseded(o)
       order by position desc
     )
   );

@@ -72,18 +72,20 @@ declare
 begin
   return jsonb_build_object(
     'failed', (
-      select jsonb_build_object('count', count(*), 'since', private.kyiv_day(min(o.created_at)))
+      select jsonb_build_object(
+        'count', count(*), 'since', private.kyiv_day(min(o.created_at)),
+        'msisdns', jsonb_agg(distinct (select msisdn from public.lines where id = o.line_id))
+      )
       from public.operations o
       where o.company_id = v_company and o.state = 'failed'
-        and o.settled_at > now() - interval '7 days'
-        and not exists (
-          select from public.operations later
-          where later.line_id = o.line_id and later.position > o.position and later.type = o.type
-        )
+        and o.settled_at > now() - interval '7 days' and not private.is_superseded(o)
       having count(*) > 0
     ),
     'pending', array(
-      select jsonb_build_object('since', date_trunc('minute', b.created_at), 'count', count(*))
+      select jsonb_build_object(
+        'count', count(*), 'since', date_trunc('minute', b.created_at),
+        'msisdns', jsonb_agg(distinct (select msisdn from public.lines where id = o.line_id))
+      )
       from public.batches b join public.operations o on o.batch_id = b.id and o.state = 'pending'
       where b.company_id = v_company and b.settled_at is null
       group by date_trunc('minute', b.created_at)

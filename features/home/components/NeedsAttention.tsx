@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -11,39 +12,23 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Loaded } from '@/components/status';
-import {
-  Divided,
-  type Glyph,
-  ListCard,
-  ListRow,
-  Section,
-  SkeletonRows,
-  Text,
-} from '@/components/ui';
+import { Divided, ListCard, ListRow, Section, SkeletonRows } from '@/components/ui';
 import { SHORTFALL_TONES, shortfallOf } from '@/features/accounts';
 import { useCatalogue } from '@/features/catalogue';
 import { useDocuments } from '@/features/documents';
-import type { LineBook } from '@/features/lines';
+import { createSelectionHref, type LineBook } from '@/features/lines';
 import { together, useNow, useToday } from '@/lib/data';
 import { useFormat } from '@/lib/i18n';
-import { type Tone, tones } from '@/lib/theme';
 import { type Account, formatAccountNumber } from '@domain/account';
 import type { Catalogue } from '@domain/catalogue';
 
 import type { UnfinishedChanges } from '../api';
-import { countLongPending, tallyOverLimit, tallyUnused } from '../concerns';
+import { findLongPending, tallyOverLimit, tallyUnused } from '../concerns';
 import { useStrings } from '../locales';
 import { useEveryLine, useUnfinishedChanges } from '../store';
+import { type Concern, ConcernRow } from './ConcernRow';
 
 const MAX_NAMED_ACCOUNTS = 3;
-
-interface Concern {
-  title: string;
-  hint: string;
-  icon: Glyph;
-  tone: Tone;
-  href: string;
-}
 
 function useAccountConcerns(accounts: Account[]): Concern[] {
   const t = useStrings();
@@ -63,7 +48,8 @@ function useAccountConcerns(accounts: Account[]): Concern[] {
         hint: t('attention.accountsHint', { amount }),
         icon: TriangleAlert,
         tone: SHORTFALL_TONES[short[0].shortfall],
-        href: '/accounts',
+        href: `/numbers?account=${short.map(({ id }) => id).join()}&select=all`,
+        sideLink: { label: t('attention.topUp'), href: '/accounts' },
       },
     ];
   }
@@ -72,7 +58,8 @@ function useAccountConcerns(accounts: Account[]): Concern[] {
     hint: t(`attention.${shortfall}`, { amount: format.money(balance) }),
     icon: TriangleAlert,
     tone: SHORTFALL_TONES[shortfall],
-    href: `/accounts/${id}`,
+    href: `/numbers?account=${id}&select=all`,
+    sideLink: { label: t('attention.topUp'), href: `/accounts/${id}` },
   }));
 }
 
@@ -115,7 +102,8 @@ function Concerns({ accounts, lines, catalogue, changes }: ConcernsProps): React
   const now = useNow(60_000);
   const overLimit = tallyOverLimit(lines.all);
   const unused = tallyUnused(lines.all, catalogue, now);
-  const waiting = countLongPending(changes, now);
+  const { failed } = changes;
+  const waiting = findLongPending(changes, now);
 
   const candidates: (Concern | false)[] = [
     ...useAccountConcerns(accounts),
@@ -126,19 +114,24 @@ function Concerns({ accounts, lines, catalogue, changes }: ConcernsProps): React
       tone: 'danger',
       href: '/numbers?flag=overLimit&select=all',
     },
-    changes.failed !== null && {
-      title: t('attention.failed', { count: changes.failed.count }),
+    failed !== null && {
+      title: t('attention.failed', { count: failed.count }),
       hint: t('attention.failedHint'),
       icon: CircleX,
       tone: 'danger',
-      href: `/activity?result=failed&from=${changes.failed.since}&to=${today}`,
+      onPress: () => router.navigate(createSelectionHref(failed.msisdns)),
+      sideLink: {
+        label: t('attention.details'),
+        href: `/activity?result=failed&from=${failed.since}&to=${today}`,
+      },
     },
-    waiting > 0 && {
-      title: t('attention.waiting', { count: waiting }),
+    waiting.count > 0 && {
+      title: t('attention.waiting', { count: waiting.count }),
       hint: t('attention.waitingHint'),
       icon: Hourglass,
       tone: 'warning',
-      href: '/activity?result=pending',
+      onPress: () => router.navigate(createSelectionHref(waiting.msisdns)),
+      sideLink: { label: t('attention.details'), href: '/activity?result=pending' },
     },
     unused.count > 0 && {
       title: t('attention.unused', { count: unused.count }),
@@ -163,17 +156,8 @@ function Concerns({ accounts, lines, catalogue, changes }: ConcernsProps): React
   }
   return (
     <Divided>
-      {concerns.map(({ hint, tone, ...row }) => (
-        <ListRow
-          key={row.href}
-          {...row}
-          iconColor={tones[tone].ink}
-          subtitle={
-            <Text variant="caption" color={tone === 'neutral' ? 'muted' : tone}>
-              {hint}
-            </Text>
-          }
-        />
+      {concerns.map((concern) => (
+        <ConcernRow key={concern.title} {...concern} />
       ))}
     </Divided>
   );
