@@ -24,7 +24,7 @@ const STEPS: Step[] = [
   { name: 'rest', blocks: ['outgoingCalls', 'data'], start: 'review' },
 ];
 
-export function OverLimit({ line, book, catalogue }: OpenLine): ReactNode {
+function BlockAction({ line, book, catalogue, step }: OpenLine & { step: Step }): ReactNode {
   const t = useStrings();
   const format = useFormat();
   const online = useOnline();
@@ -37,12 +37,40 @@ export function OverLimit({ line, book, catalogue }: OpenLine): ReactNode {
       showToast(t('overLimit.sent'), 'neutral');
     },
   });
+
+  function requestBlocks(): void {
+    const services = Object.fromEntries(step.blocks.map((id) => [id, true]));
+    flow[step.start]({ type: 'block', services });
+  }
+
+  return (
+    <>
+      {online && !flow.proposal && <TaskStatus task={flow.task} />}
+      <Button
+        small
+        variant="danger"
+        icon={EDITOR_ICONS.block}
+        label={t(`overLimit.${step.name}.action`)}
+        busy={flow.task.busy}
+        disabled={!online}
+        onPress={requestBlocks}
+      />
+      <Text variant="caption" color="muted" align="center">
+        {t(`overLimit.${step.name}.covers`)}
+      </Text>
+      <ReviewSheet title={format.pick(CHANGE_NAMES.block)} flow={flow} catalogue={catalogue} />
+    </>
+  );
+}
+
+export function OverLimit(open: OpenLine): ReactNode {
+  const t = useStrings();
+  const format = useFormat();
+  const { line } = open;
   const excess = line.monthSpend - (line.monthlyLimit ?? 0);
   const step = STEPS.find(({ blocks }) => blocks.some((id) => !line.serviceIds.includes(id)));
-
-  function block({ blocks, start }: Step): void {
-    flow[start]({ type: 'block', services: Object.fromEntries(blocks.map((id) => [id, true])) });
-  }
+  // Unmounting also drops the idempotency key of a request whose response was lost.
+  const canBlock = line.status === 'active' && !line.pending.includes('block');
 
   return (
     <Column gap="sm">
@@ -53,25 +81,7 @@ export function OverLimit({ line, book, catalogue }: OpenLine): ReactNode {
         }
         text={t('overLimit.warnsOnly')}
       />
-      {step && line.status === 'active' && (
-        <>
-          {online && !flow.proposal && <TaskStatus task={flow.task} />}
-          <Button
-            small
-            variant="danger"
-            icon={EDITOR_ICONS.block}
-            label={t(`overLimit.${step.name}.action`)}
-            busy={flow.task.busy}
-            disabled={!online}
-            onPress={() => block(step)}
-          />
-          <Text variant="caption" color="muted" align="center">
-            {t(`overLimit.${step.name}.covers`)}
-          </Text>
-        </>
-      )}
-      {/* Opens only if the operator charges for a block. */}
-      <ReviewSheet title={format.pick(CHANGE_NAMES.block)} flow={flow} catalogue={catalogue} />
+      {step && canBlock && <BlockAction {...open} step={step} />}
     </Column>
   );
 }
