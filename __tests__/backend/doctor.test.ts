@@ -4,10 +4,16 @@ import { createServer } from 'node:http';
 import { operator } from '@/dev/backend/operator';
 import { appSettings, LOCAL_SECRETS } from '@/dev/backend/project';
 import { tick } from '@/dev/backend/tick';
-import { checkBuckets, checkMigrations, checkTick } from '@/scripts/operator/doctor/database';
+import {
+  checkBuckets,
+  checkManagers,
+  checkMigrations,
+  checkTick,
+} from '@/scripts/operator/doctor/database';
 import { checkFunctions, checkSecrets } from '@/scripts/operator/doctor/functions';
 import { findBadSecrets } from '@domain/operator/health';
 
+import { managedCompany } from '../support/managed-company';
 import { run } from '../support/operator-command';
 
 /** Serves the app's page at every address, but lets browsers keep it for a day. */
@@ -88,4 +94,15 @@ test('each missing part is named, with how to mend it', async () => {
   expect(await checkFunctions(['tick', 'ofTheNextRelease'])).toEqual([
     'ofTheNextRelease: Not deployed. Run: supabase functions deploy',
   ]);
+});
+
+test('a company is reported once its manager is revoked', async () => {
+  const { company, managerEmail } = await managedCompany();
+  const readProblems = async () =>
+    checkManagers((await operator('readHealth', {})).database).join();
+  expect(await readProblems()).not.toContain(company.ref);
+
+  await operator('revokeStaff', { email: managerEmail });
+
+  expect(await readProblems()).toContain(`Company ${company.ref} has no manager`);
 });

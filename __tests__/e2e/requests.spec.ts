@@ -1,10 +1,11 @@
-import { settlePending } from '@/dev/fixtures/company';
+import { createCompany, refeedLine, settlePending } from '@/dev/fixtures/company';
 import { blankPdf, pngOfSize } from '@/dev/fixtures/files';
 import { MAX_FILE_BYTES } from '@domain/attachment';
 import { formatPhone } from '@domain/phone';
 
 import { button, expect, expectFinished, getLink, openAs, shown, test } from '../support/browser';
 import { attach } from '../support/choose-files';
+import { pollNow } from '../support/faults';
 import { managedCompany } from '../support/managed-company';
 
 const entry = (page, text) => page.getByRole('listitem').filter({ hasText: text });
@@ -135,4 +136,56 @@ test('suspending a lost SIM leads to its filled-in replacement request', async (
   await button(page, 'Send request').click();
   await expect(page.getByRole('heading', { name: 'Replace SIM' })).toBeVisible();
   await expect(shown(page, `Driver 4 · ${formatPhone(line.msisdn)}`)).toBeVisible();
+});
+
+test.describe('a draft that adds a second number @phone', () => {
+  const getRequestPath = (kind, line) =>
+    `/requests/new?type=accountAction&kind=${kind}&line=${line.id}`;
+
+  async function saveDraft(page, kind) {
+    const { company } = await managedCompany({ lines: [{ label: 'Gate' }, { label: 'Van' }] });
+    await openAs(page, company.email, getRequestPath(kind, company.lines[0]));
+    await page.getByRole('button', { name: 'Numbers: Gate' }).click();
+    await page.getByRole('checkbox', { name: 'Van' }).click();
+    await button(page, 'Done').click();
+    await page.getByLabel('Description').fill('Both, please.');
+    return company;
+  }
+
+  test('does not fill in another kind of request for the first number', async ({ page }) => {
+    const company = await saveDraft(page, 'replaceSim');
+
+    await page.goto(getRequestPath('closeLine', company.lines[0]));
+
+    await expect(page.getByRole('button', { name: 'Numbers: Gate' })).toBeVisible();
+    await expect(page.getByLabel('Description')).toHaveValue('');
+  });
+
+  test('survives a change of kind in the form and a reload', async ({ page }) => {
+    await saveDraft(page, 'closeLine');
+
+    await page.getByRole('radio', { name: 'Replace SIM', exact: true }).click();
+    await expect(page).toHaveURL(/kind=replaceSim/);
+    await page.reload();
+
+    await expect(button(page, 'Numbers: 2 numbers')).toBeVisible();
+  });
+
+  test('is sent without that number once it is closed', async ({ page }) => {
+    const company = await saveDraft(page, 'closeLine');
+
+    await refeedLine(company.lines[1], { status: 'closed' });
+    await pollNow(page);
+    await expect(page.getByRole('button', { name: 'Numbers: Gate' })).toBeVisible();
+    await button(page, 'Send request').click();
+
+    await expect(entry(page, 'Both, please.')).toBeVisible();
+  });
+});
+
+test('a company with no manager is told that a request will wait @phone', async ({ page }) => {
+  await openAs(page, (await createCompany()).email, '/requests/new');
+
+  await expect(shown(page, 'Your company has no manager at present')).toBeVisible();
+  await expectFinished(page, 'request-no-manager');
 });

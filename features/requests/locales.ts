@@ -35,6 +35,8 @@ export const useStrings = defineStrings('requests', {
       question: 'What do you need?',
       action: 'Action',
       description: 'Description',
+      noManager:
+        'Your company has no manager at present. A request waits until the operator assigns one. If it is urgent, write to support in Chat.',
       simLost: 'The SIM was lost or stolen. Please issue a replacement with the same number.',
       incomplete: 'Check the marked fields',
       send: 'Send request',
@@ -154,6 +156,8 @@ export const useStrings = defineStrings('requests', {
       question: 'Що вам потрібно?',
       action: 'Дія',
       description: 'Опис',
+      noManager:
+        'Зараз у вашої компанії немає менеджера. Заявка чекатиме, доки оператор його призначить. Якщо це терміново, напишіть підтримці в чаті.',
       simLost: 'SIM-картку загублено або викрадено. Просимо видати нову з тим самим номером.',
       incomplete: 'Перевірте позначені поля',
       send: 'Надіслати заявку',

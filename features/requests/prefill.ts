@@ -18,9 +18,10 @@ export const prefillSchema = z.object({
 });
 export type Prefill = z.infer<typeof prefillSchema>;
 
-/** Each prefill has its own draft, so that an unrelated draft does not replace its values. */
-export function getDraftName(prefill: Prefill): string {
-  return Object.values(prefill).filter(Boolean).join('.') || 'new';
+/** Each link with a prefill has its own draft, so that another draft does not replace its values. */
+export function getDraftName(prefill: Prefill, type: string | undefined, kind: string): string {
+  const values = Object.values(prefill).filter(Boolean);
+  return values.length > 0 ? [type, kind, ...values].join('.') : 'new';
 }
 
 export function useInitialValues(prefill: Prefill): RequestFormValues {

@@ -17,6 +17,12 @@ begin
   return jsonb_build_object(
     'migrations', array(select version from supabase_migrations.schema_migrations),
     'buckets', array(select jsonb_build_object('id', id, 'public', public) from storage.buckets),
+    'unmanagedCompanyRefs', array(
+      select c.ref from public.companies c
+      where c.manager_id is null
+        and exists (select from public.coordinators where company_id = c.id and revoked_at is null)
+      order by c.ref
+    ),
     'tick', (
       select jsonb_build_object(
         'secondsAgo', extract(epoch from now() - at)::int, 'failedJobs', failed_jobs

@@ -1,5 +1,5 @@
 import xor from 'lodash/xor';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 
 import { CheckRow, type FieldProps, SearchField, SelectButton } from '@/components/form';
 import { Loaded } from '@/components/status';
@@ -66,7 +66,14 @@ export function LinesField({ label, error, value, onChange }: LinesFieldProps): 
   const [open, setOpen] = useState(false);
   const close = (): void => setOpen(false);
   const chosen = value.flatMap((id) => book.data?.byId.get(id) ?? []);
+  const chosenIds = chosen.map(({ id }) => id);
   const count = common('numbers', { count: chosen.length });
+
+  // A draft can name a line that has since been closed, and the server would refuse it.
+  const hasClosedLine = book.data?.complete && chosenIds.length < value.length;
+  useEffect(() => {
+    if (hasClosedLine) onChange(chosenIds);
+  });
 
   return (
     <>
@@ -85,9 +92,7 @@ export function LinesField({ label, error, value, onChange }: LinesFieldProps): 
           onClose={close}
         >
           <Loaded from={book}>
-            {({ all }) => (
-              <LineChoices lines={all} value={chosen.map(({ id }) => id)} onChange={onChange} />
-            )}
+            {({ all }) => <LineChoices lines={all} value={chosenIds} onChange={onChange} />}
           </Loaded>
         </Sheet>
       )}

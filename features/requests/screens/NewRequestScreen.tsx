@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 import { FormField, Labelled, useField } from '@/components/form';
 import { Screen } from '@/components/shell';
-import { Card, ChipChoice, Column, Columns } from '@/components/ui';
+import { Card, ChipChoice, Column, Columns, Notice } from '@/components/ui';
 import { useCoordinator } from '@/context/session';
 import { FilesField, SendButton } from '@/features/attachments';
 import { useWrite } from '@/lib/data';
@@ -31,13 +31,16 @@ import { type FilledRequestForm, resolverFor, restoredFormSchema } from '../requ
 const paramsSchema = z.object({
   type: requestTypeSchema.optional().catch(undefined),
   kind: actionKindSchema.default('newLine').catch('newLine'),
+  /** Set once `type` or `kind` is changed in the form, so that it keeps its draft. */
+  draft: z.string().optional().catch(undefined),
 });
 
 interface NewRequestProps extends z.infer<typeof paramsSchema> {
+  draft: string;
   prefill: Prefill;
 }
 
-function NewRequest({ prefill, ...params }: NewRequestProps): ReactNode {
+function NewRequest({ draft, prefill, ...params }: NewRequestProps): ReactNode {
   const t = useStrings();
   const { wide } = useLayout();
   const { company } = useCoordinator();
@@ -47,7 +50,7 @@ function NewRequest({ prefill, ...params }: NewRequestProps): ReactNode {
   const labelOf = useFieldLabel(subject);
 
   const { form, sendOnce, discard } = useDraftForm({
-    name: getDraftName(prefill),
+    name: draft,
     blank: useInitialValues(prefill),
     restoredSchema: restoredFormSchema,
     resolver: resolverFor(subject),
@@ -83,10 +86,11 @@ function NewRequest({ prefill, ...params }: NewRequestProps): ReactNode {
       width={wide ? 'page' : 'form'}
       footer={!wide && hasForm && send}
     >
+      {company.manager === null && <Notice tone="warning" text={t('form.noManager')} />}
       <Columns shares={[2, 3]}>
         <TypeChoice
           value={hasForm ? type : undefined}
-          onChange={(chosen) => router.setParams({ type: chosen })}
+          onChange={(chosen) => router.setParams({ type: chosen, draft })}
         />
         {hasForm && (
           <Body gap="lg">
@@ -99,7 +103,7 @@ function NewRequest({ prefill, ...params }: NewRequestProps): ReactNode {
                     label: t(`kinds.${value}`),
                   }))}
                   value={kind}
-                  onChange={(chosen) => router.setParams({ kind: chosen })}
+                  onChange={(chosen) => router.setParams({ kind: chosen, draft })}
                 />
               </Labelled>
             )}
@@ -130,7 +134,6 @@ function NewRequest({ prefill, ...params }: NewRequestProps): ReactNode {
 export function NewRequestScreen(): ReactNode {
   const params = useLocalSearchParams();
   const prefill = prefillSchema.parse(params);
-  return (
-    <NewRequest key={getDraftName(prefill)} {...paramsSchema.parse(params)} prefill={prefill} />
-  );
+  const { type, kind, draft = getDraftName(prefill, type, kind) } = paramsSchema.parse(params);
+  return <NewRequest key={draft} type={type} kind={kind} draft={draft} prefill={prefill} />;
 }

@@ -4,7 +4,7 @@ import type { Health } from '@domain/operator/health';
 
 import { connect } from '../connection';
 import { checkHook, checkSignInMethods } from '../doctor/auth';
-import { checkBuckets, checkMigrations, checkTick } from '../doctor/database';
+import { checkBuckets, checkManagers, checkMigrations, checkTick } from '../doctor/database';
 import { checkFunctions, checkSecrets, checkSmtp } from '../doctor/functions';
 import { RELEASE } from '../doctor/release';
 import { checkMailLinks, checkSite } from '../doctor/site';
@@ -49,6 +49,7 @@ function checksOf(health: Health | undefined): Record<string, Check | undefined>
     Migrations: database && (() => checkMigrations(database)),
     Buckets: database && (() => checkBuckets(database)),
     Tick: database && (() => checkTick(database)),
+    Managers: database && (() => checkManagers(database)),
     'Sign-in methods': checkSignInMethods,
     'Sign-up hook': checkHook,
     'Web app': checkSite,

@@ -30,3 +30,10 @@ export function checkTick({ tick }: DatabaseHealth): string[] {
     `${when}. Check that the cron job liniya-tick is active, and that Vault holds project_url and a tick_secret equal to TICK_SECRET.`,
   ];
 }
+
+export function checkManagers({ unmanagedCompanyRefs }: DatabaseHealth): string[] {
+  return unmanagedCompanyRefs.map(
+    (ref) =>
+      `Company ${ref} has no manager, so nobody sees its requests. Load it with a managerEmail.`,
+  );
+}

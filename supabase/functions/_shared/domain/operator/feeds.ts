@@ -36,7 +36,7 @@ export const tariffRowSchema = catalogueRowSchema.extend({
 export const serviceRowSchema = catalogueRowSchema.extend({
   fee: feeField,
   feePeriod: feePeriodSchema,
-  available: z.boolean().optional().describe('False stops it being turned on.'),
+  available: z.boolean().optional().describe('False stops it being turned on, except by an offer.'),
 });
 
 export const companyRowSchema = z.strictObject({
@@ -78,7 +78,11 @@ export const lineRowSchema = z
     remainingDataMb: allowanceField,
     remainingSms: allowanceField,
     lastUsedAt: pastInstantField.nullish(),
-    openedAt: pastInstantField.optional(),
+    openedAt: pastInstantField
+      .optional()
+      .describe(
+        'The first readAt if left out. A register of an earlier period lists the line only if it has charges then.',
+      ),
     readAt: pastInstantField.describe('When this state was read from the network.'),
     label: labelSchema.optional().describe(FIRST_VALUE),
     costCentre: costCentreSchema.optional().describe(FIRST_VALUE),

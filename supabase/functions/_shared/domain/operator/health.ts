@@ -26,6 +26,9 @@ export function findBadSecrets(read: (name: SecretName) => string | undefined): 
 const databaseHealthSchema = z.object({
   migrations: z.array(z.string()).describe('The versions that are applied.'),
   buckets: z.array(z.object({ id: z.string(), public: z.boolean() })),
+  unmanagedCompanyRefs: z
+    .array(z.string())
+    .describe('Companies with a coordinator and no manager.'),
   tick: z
     .object({ secondsAgo: z.int(), failedJobs: z.array(z.string()) })
     .nullable()
