@@ -136,3 +136,12 @@ test('a new code, a suspension and revoking whoever ordered it each void an unus
   await install(voided[2].id);
   expect((await api.line(line)).simType).toBe('esim');
 });
+
+test('an installed eSIM is not shown once the operator has replaced the SIM', async () => {
+  const { line, latest } = await withReadyCode();
+  await install((await latest()).id);
+
+  await refeedLine(line, { simType: 'physical', iccid: line.row.iccid });
+
+  expect(await latest()).toBeNull();
+});

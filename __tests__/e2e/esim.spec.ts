@@ -1,7 +1,7 @@
 import jsQR from 'jsqr';
 import { PNG } from 'pngjs';
 
-import { createCompany, settlePending } from '@/dev/fixtures/company';
+import { createCompany, refeedLine, settlePending } from '@/dev/fixtures/company';
 import { ageCodes, EID, installEsims } from '@/dev/fixtures/esim';
 import { formatEid } from '@domain/esim';
 import { formatPhone } from '@domain/phone';
@@ -112,4 +112,23 @@ test('the text code stays usable when the QR chunk fails to download @phone', as
 
   await expect(shown(page, 'The QR code did not load')).toBeVisible();
   await expect(shown(page, /^LPA:1\$/)).toBeVisible();
+});
+
+test('a voided order offers a new code only once the operator has settled it @phone', async ({
+  page,
+}) => {
+  const company = await createCompany();
+  const [line] = company.lines;
+  const api = await apiAs(company.email);
+  await api.write('createEsim', { lineId: line.id, eid: EID });
+  await refeedLine(line, { status: 'suspended' });
+  await refeedLine(line, { status: 'active' });
+
+  await openAs(page, company.email, `/numbers/${line.id}/esim`);
+  await expect(shown(page, 'once the operator has closed this order')).toBeVisible();
+  await expect(button(page, 'Issue a new code')).toBeHidden();
+  await expectFinished(page, 'esim-voided');
+
+  await settlePending(company, 'The order was voided');
+  await expect(button(page, 'Issue a new code')).toBeVisible();
 });

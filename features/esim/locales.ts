@@ -67,6 +67,7 @@ export const useStrings = defineStrings('esim', {
       newCode: 'A newer code has replaced it.',
       lineStopped: 'The number was suspended or blocked before the code was used.',
       coordinatorRevoked: 'The coordinator who ordered it no longer has access.',
+      stillPending: 'You can issue a new code once the operator has closed this order.',
     },
     newCode: 'Issue a new code',
     errors: {
@@ -144,6 +145,7 @@ export const useStrings = defineStrings('esim', {
       newCode: 'Його замінив новіший код.',
       lineStopped: 'Номер призупинили або заблокували, перш ніж кодом скористалися.',
       coordinatorRevoked: 'Координатор, який його замовив, більше не має доступу.',
+      stillPending: 'Новий код можна буде отримати, коли оператор закриє це замовлення.',
     },
     newCode: 'Видати новий код',
     errors: {

@@ -45,7 +45,9 @@ begin
       select case when a.state = 'ready' and a.expires_at <= now() then 'expired' else a.state end
     ) shown (state)
     where a.line_id = line.id
-    order by a.position desc limit 1
+      and a.position = (select max(position) from public.esim_activations where line_id = line.id)
+      -- An installed eSIM that the operator has since replaced is no longer the line's.
+      and (a.state <> 'installed' or a.iccid = line.iccid)
   ));
 end $$;
 

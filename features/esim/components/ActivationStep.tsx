@@ -5,7 +5,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import type { ReactNode } from 'react';
 
-import { Badge, Button, EmptyState, Fact, ListCard } from '@/components/ui';
+import { Badge, Button, EmptyState, Fact, ListCard, Notice } from '@/components/ui';
 import { BackToLine, LineStep, OperationBadge } from '@/features/lines';
 import { useOnline, useSecondsLeft } from '@/lib/data';
 import type { Tone } from '@/lib/theme';
@@ -58,7 +58,9 @@ export function ActivationStep({ line, activation, onOrder }: ActivationStepProp
       <Fact name={t('eid.label')} value={formatEid(activation.eid)} />
     </ListCard>
   );
-  const orderButton = state !== 'pending' && (
+  // A voided order stays pending, and blocks a new one, until the operator settles it.
+  const isOrderPending = state === 'pending' || line.pending.includes('esim');
+  const orderButton = !isOrderPending && (
     <Button
       variant={state === 'expired' ? 'primary' : 'outline'}
       label={t(state === 'installed' ? `title.${line.simType}` : 'newCode')}
@@ -79,7 +81,7 @@ export function ActivationStep({ line, activation, onOrder }: ActivationStepProp
   }
   const footer = (
     <>
-      {state !== 'expired' && <BackToLine line={line} />}
+      {(state !== 'expired' || isOrderPending) && <BackToLine line={line} />}
       {orderButton}
     </>
   );
@@ -87,6 +89,7 @@ export function ActivationStep({ line, activation, onOrder }: ActivationStepProp
     // The key resets the scroll offset left by the longer code screen.
     <LineStep key={state} line={line} title={title} footer={footer}>
       <Standing {...activation} state={state} />
+      {activation.voidReason && isOrderPending && <Notice text={t('voided.stillPending')} />}
       {facts}
     </LineStep>
   );
