@@ -1,5 +1,6 @@
 import { buffer } from 'node:stream/consumers';
 
+import { sql } from '@/dev/backend/database';
 import { refuseMailTo } from '@/dev/backend/mailbox';
 import { blankPdf, issueDocument, signCodesOf } from '@/dev/fixtures/files';
 
@@ -96,4 +97,24 @@ test('a document is read, signed with the mailed code and downloaded unchanged @
   await button(page, 'Back').click();
   await expect(page.getByRole('link', { name: /^Annex 4.*Signed/ })).toBeVisible();
   await expectFinished(page, 'documents');
+});
+
+test('a code that is withdrawn after it was requested is reported as not sent @phone', async ({
+  page,
+}) => {
+  const { company, manager } = await managedCompany();
+  const documentId = await issueDocument(manager, company.id);
+  await openAs(page, company.email, `/documents/${documentId}`);
+  await button(page, 'Sign').click();
+  await button(page, 'Send code').click();
+  await expect(page.getByLabel('Code from the e-mail')).toBeVisible();
+
+  await sql(
+    `select withdraw_sign_code(coordinator_id, document_id, code_hash)
+     from private.sign_codes where document_id = $1`,
+    [documentId],
+  );
+  await pollNow(page);
+
+  await expect(page.getByRole('dialog').getByRole('alert')).toContainText('could not be sent');
 });

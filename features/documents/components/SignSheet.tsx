@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { FormField } from '@/components/form';
@@ -35,7 +35,9 @@ export function SignSheet({ document, onClose }: SignSheetProps): ReactNode {
     defaultValues: { documentId: document.id, code: '' },
   });
   const confirming = useWrite(confirmSign, () => showToast(t('sign.done')));
+  const [wasCodeRequested, setWasCodeRequested] = useState(false);
   const mailing = useWrite(requestSignCode, () => {
+    setWasCodeRequested(true);
     form.reset();
     confirming.clearError();
   });
@@ -44,14 +46,16 @@ export function SignSheet({ document, onClose }: SignSheetProps): ReactNode {
   const sheet = { title: t('sign.title'), subtitle: document.title, onClose };
 
   if (codeSeconds === 0) {
+    const isExpired = signing.codeExpiresAt !== null || confirming.error !== null;
+    // A retry succeeds while the first call is still sending, and that call can yet withdraw the code.
+    const isWithdrawn = wasCodeRequested && !isExpired && !mailing.busy && !mailing.error;
     return (
       <Sheet
         {...sheet}
         footer={<TaskButton task={mailing} label={t('sign.send')} onPress={mail} />}
       >
-        {(signing.codeExpiresAt ?? confirming.error) && (
-          <Notice tone="warning" text={t('errors.sign_code_expired')} />
-        )}
+        {isExpired && <Notice tone="warning" text={t('errors.sign_code_expired')} />}
+        {isWithdrawn && <Notice tone="danger" text={t('errors.sign_code_not_sent')} />}
         <Text color="muted">{t('sign.lead', { email, company: company.name })}</Text>
         <Text variant="caption" color="muted">
           {t('sign.nature')}
