@@ -73,6 +73,21 @@ test('the mailed link still signs in after a mail scanner has opened it @desktop
   await expect(scanner.getByRole('alert')).toContainText('already used');
 });
 
+test('the mailed link leads a new tab to the page first asked for @phone', async ({
+  page,
+  context,
+}) => {
+  const { email } = await createCompany();
+  await page.goto('/settings');
+  const { tokenHash } = await askForCode(page, email);
+
+  const newTab = await context.newPage();
+  await newTab.goto(`/sign-in/confirm?token_hash=${tokenHash}`);
+  await button(newTab, 'Sign in').click();
+
+  await expect(newTab).toHaveURL('/settings');
+});
+
 test('a revoked coordinator returns to Sign-in with nothing left on the device @phone', async ({
   page,
 }) => {
