@@ -72,7 +72,12 @@ beforeAll(async () => {
     good: () => cloneDeep(bodies[name][0]),
     fields: bodies[name][1],
   }));
-  targets = [...(await Promise.all(ofPeople)), ...ofOperator];
+  const reportStep = {
+    path: 'buildReport/step',
+    token: LOCAL_SECRETS.TICK_SECRET,
+    good: () => ({ reportId: randomUUID() }),
+  };
+  targets = [...(await Promise.all(ofPeople)), ...ofOperator, reportStep];
 });
 
 afterEach(() => endRateMinute(busy.company));

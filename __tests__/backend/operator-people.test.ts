@@ -127,21 +127,34 @@ test('a session ends after 30 days, even with a fresh token', async () => {
   await expect(api.invoke('previewChange', {})).rejects.toMatchObject(UNAUTHORIZED);
 });
 
+const HOOK_SECRET = LOCAL_SECRETS.BEFORE_USER_CREATED_SECRET.replace('v1,whsec_', '');
+
+async function postToHook(body, key = HOOK_SECRET, at = new Date()) {
+  const id = randomUUID();
+  const response = await fetch(`${localProject().url}/functions/v1/beforeUserCreated`, {
+    method: 'POST',
+    headers: {
+      'webhook-id': id,
+      'webhook-timestamp': String(Math.floor(at / 1000)),
+      'webhook-signature': new Webhook(key).sign(id, at, body),
+    },
+    body,
+  });
+  return [response.status, await response.json()];
+}
+
+test.each([
+  ['that is not JSON', '{', 401],
+  ['with no user', '[]', 422],
+  ['with a NUL character', JSON.stringify({ user: { email: '\0' } }), 422],
+  ['of over 16 MB', ' '.repeat(16 * 1024 * 1024 + 1), 413],
+])('the sign-up hook refuses a signed body %s', async (_, body, expectedStatus) => {
+  const [status] = await postToHook(body);
+  expect(status).toBe(expectedStatus);
+});
+
 test('the sign-up hook passes only registered e-mails, and only when Auth has signed the call', async () => {
-  const secret = LOCAL_SECRETS.BEFORE_USER_CREATED_SECRET.replace('v1,whsec_', '');
-  async function callHook(email, key = secret, at = new Date()) {
-    const [id, body] = [randomUUID(), JSON.stringify({ user: { email } })];
-    const response = await fetch(`${localProject().url}/functions/v1/beforeUserCreated`, {
-      method: 'POST',
-      headers: {
-        'webhook-id': id,
-        'webhook-timestamp': String(Math.floor(at / 1000)),
-        'webhook-signature': new Webhook(key).sign(id, at, body),
-      },
-      body,
-    });
-    return [response.status, await response.json()];
-  }
+  const callHook = (email, key, at) => postToHook(JSON.stringify({ user: { email } }), key, at);
   const { email } = await createCompany();
   const refused = [200, { error: { http_code: 403, message: 'Not a registered coordinator' } }];
 
@@ -149,7 +162,7 @@ test('the sign-up hook passes only registered e-mails, and only when Auth has si
   expect(await callHook(unusedEmail())).toEqual(refused);
   expect(await callHook(undefined)).toEqual(refused);
   expect((await callHook(email, btoa('another secret')))[0]).toBe(401);
-  expect((await callHook(email, secret, new Date(Date.now() - 3_600_000)))[0]).toBe(401);
+  expect((await callHook(email, HOOK_SECRET, new Date(Date.now() - 3_600_000)))[0]).toBe(401);
   await operator('revokeCoordinator', { email });
   expect(await callHook(email)).toEqual(refused);
 });

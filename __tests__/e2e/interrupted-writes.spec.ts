@@ -5,7 +5,7 @@ import { blankPdf, issueDocument, signCodesOf } from '@/dev/fixtures/files';
 import { createGoldenNumbers, withdrawGoldenNumbers } from '@/dev/fixtures/sales';
 import { formatPhone } from '@domain/phone';
 
-import { button, expect, openAs, shown, test } from '../support/browser';
+import { button, expect, getLink, openAs, shown, test } from '../support/browser';
 import { chooseTariff, finish, openLine, sheet } from '../support/changes';
 import { attach } from '../support/choose-files';
 import { pollNow } from '../support/faults';
@@ -73,6 +73,18 @@ test.describe('after a lost request and a lost response @phone', () => {
     expect(await settlePending(company)).toHaveLength(1);
   });
 
+  test('a golden number is released', async ({ page }) => {
+    const { company, api } = await managedCompany();
+    const [msisdn] = await createGoldenNumbers();
+    await api.write('reserveGolden', { lineId: company.lines[0].id, msisdn });
+    await openAs(page, company.email, `/numbers/${company.lines[0].id}/golden`);
+
+    await submitWithNetworkFaults(page, 'releaseGolden', button(page, 'Cancel reservation'));
+
+    await page.getByLabel('Digit pattern').fill(`*${msisdn.slice(-7)}`);
+    await expect(page.getByRole('button', { name: formatPhone(msisdn) })).toBeVisible();
+  });
+
   test('an eSIM is ordered once', async ({ page }) => {
     const { company } = await managedCompany();
     await openAs(page, company.email, `/numbers/${company.lines[0].id}/esim`);
@@ -109,6 +121,37 @@ test.describe('after a lost request and a lost response @phone', () => {
 
     await expect(shown(page, 'Ready')).toBeVisible();
     expect(await countRows('reports', company)).toBe(1);
+  });
+
+  test('a report is run again once', async ({ page }) => {
+    const { company } = await managedCompany();
+    await openAs(page, company.email, '/reports/new?type=payments');
+    await button(page, 'Continue').click();
+    await button(page, 'Submit').click();
+    await page.getByRole('button', { name: /^Payments/ }).click();
+
+    await submitWithNetworkFaults(page, 'manageReport', button(page, 'Run again'));
+    await button(page, 'Run again').click();
+
+    await expect(button(page, 'Run again')).toBeHidden();
+    expect(await countRows('reports', company)).toBe(2);
+  });
+
+  test('a saved report is renamed', async ({ page }) => {
+    const { company } = await managedCompany();
+    await openAs(page, company.email, '/reports/new?type=payments');
+    await button(page, 'Continue').click();
+    await page.getByRole('switch', { name: 'Save this set-up' }).click();
+    await page.getByLabel('Name').fill('Top-ups');
+    await button(page, 'Submit').click();
+    await getLink(page, 'Saved reports').click();
+    await button(page, 'Edit: Top-ups').click();
+    await page.getByLabel('Name').fill('For the board');
+
+    await submitWithNetworkFaults(page, 'editSavedReport', button(sheet(page), 'Save'));
+    await finish(page, 'Save');
+
+    await expect(button(page, 'Edit: For the board')).toBeVisible();
   });
 
   test('a request is filed once', async ({ page }) => {

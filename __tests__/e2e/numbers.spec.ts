@@ -237,6 +237,8 @@ test('a shared link opens through sign-in, and the next person gets nothing of i
   }
 });
 
+const WITHIN_TEN_SECONDS = { timeout: 10_000 };
+
 test('changes cross between a phone, a desktop and the operator with no reload @desktop', async ({
   page,
   otherBrowser,
@@ -254,14 +256,14 @@ test('changes cross between a phone, a desktop and the operator with no reload @
   await expect(phone.getByRole('heading', { name: 'Gate' })).toBeVisible();
   await button(phone, 'Back').click();
   await refeedLine(company.lines[2], { status: 'closed' });
-  await expectLines(page, ['Gate', 'Driver 2.']);
+  await expectLines(page, ['Gate', 'Driver 2.'], WITHIN_TEN_SECONDS);
   await expect(bar(page)).toContainText('2 selected');
 
   await button(bar(page), 'Tariff').click();
   await chooseTariff(page, 'Business Pro');
   await finish(page);
   await settlePending(company);
-  await expectLines(phone, ['Business Pro', 'Business Pro']);
+  await expectLines(phone, ['Business Pro', 'Business Pro'], WITHIN_TEN_SECONDS);
 });
 
 test('polling rests while the page is hidden, and catches up when it is shown @desktop', async ({

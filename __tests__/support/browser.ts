@@ -85,6 +85,23 @@ async function findAxeViolations(page) {
   });
 }
 
+/** Describes each element that clips its content at the side, other than with an ellipsis. */
+function findSidewaysOverflow(page) {
+  return page.locator('body, div, main, nav, aside').evaluateAll((elements) =>
+    elements
+      .filter((element) => {
+        const isForScreenReadersOnly = element.clientWidth === 1;
+        if (element.scrollWidth <= element.clientWidth || isForScreenReadersOnly) return false;
+        const { overflowX, textOverflow, visibility } = getComputedStyle(element);
+        return overflowX === 'hidden' && textOverflow !== 'ellipsis' && visibility === 'visible';
+      })
+      .map(
+        ({ scrollWidth, clientWidth, textContent }) =>
+          `${scrollWidth - clientWidth} px: ${textContent.slice(0, 80)}`,
+      ),
+  );
+}
+
 /** No axe finding and no sideways overflow. With SCREENSHOTS set, also saves a picture there. */
 export async function expectFinished(page, name) {
   await page.waitForFunction(() =>
@@ -98,7 +115,5 @@ export async function expectFinished(page, name) {
     });
   }
   expect(await findAxeViolations(page)).toEqual([]);
-  expect(
-    await page.evaluate(() => document.body.scrollWidth - window.innerWidth),
-  ).toBeLessThanOrEqual(0);
+  expect(await findSidewaysOverflow(page)).toEqual([]);
 }

@@ -13,13 +13,13 @@ export function drawnLines(page) {
 export const lineWith = (page, text) => drawnLines(page).filter({ hasText: text });
 
 /** Top to bottom, which a virtual list's order in the page need not be. */
-export async function expectLines(page, texts) {
+export async function expectLines(page, texts, pollOptions) {
   const read = (rows) =>
     rows
       .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
       .map((row) => row.textContent);
   await expect
-    .poll(() => drawnLines(page).evaluateAll(read))
+    .poll(() => drawnLines(page).evaluateAll(read), pollOptions)
     .toEqual(texts.map((text) => expect.stringContaining(text)));
 }
 
