@@ -16,6 +16,11 @@ config.resolver.blockList = [
   new RegExp(`^${escapeRegExp(__dirname)}[\\\\/](dev|bench|__tests__)[\\\\/]`),
 ].flat();
 
+// On the web a module is evaluated on first use, so a page does not wait for every other screen.
+config.transformer.getTransformOptions = async (_, { platform }) => ({
+  transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' },
+});
+
 config.resolver.assetExts.push('woff2');
 
 // The app words its own errors, so zod's translations would only add weight.

@@ -1,3 +1,5 @@
+import './locales';
+
 export type { MonthSpend } from './api';
 export { TotalBalance } from './components/BalanceFigure';
 export { monthOrLatest, SpendChart } from './components/SpendChart';

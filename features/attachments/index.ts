@@ -1,3 +1,5 @@
+import './locales';
+
 export { type Choice, type ChosenFile, uploadFile } from './choose';
 export { FileChooser } from './components/FileChooser';
 export { FilesField } from './components/FilesField';

@@ -1,3 +1,5 @@
+import './locales';
+
 export { PageMemory, recordDeepLink } from './components/PageMemory';
 export { RequireRole } from './components/RequireRole';
 export { SignInLinkScreen } from './screens/SignInLinkScreen';

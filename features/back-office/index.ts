@@ -1,1 +1,3 @@
+import './locales';
+
 export { QueueScreen } from './screens/QueueScreen';

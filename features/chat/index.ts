@@ -1,3 +1,5 @@
+import './locales';
+
 export { ChatScreen } from './screens/ChatScreen';
 export { InboxScreen } from './screens/InboxScreen';
 export { useChatBadge } from './store';

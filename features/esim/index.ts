@@ -1,2 +1,4 @@
+import './locales';
+
 export { useEsimEntry } from './entry';
 export { EsimScreen } from './screens/EsimScreen';

@@ -1,2 +1,4 @@
+import './locales';
+
 export { useGoldenEntry } from './entry';
 export { GoldenScreen } from './screens/GoldenScreen';

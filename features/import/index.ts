@@ -1,2 +1,4 @@
+import './locales';
+
 export { ImportAction } from './components/ImportAction';
 export { ImportScreen } from './screens/ImportScreen';

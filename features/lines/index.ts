@@ -1,3 +1,5 @@
+import './locales';
+
 export { previewChange, refuseIfSkipped, requestChange, saveNotes } from './api';
 export { ChangeFacts } from './components/ChangeFacts';
 export { BackToLine, LineFlow, LineStep } from './components/LineFlow';

@@ -1,3 +1,5 @@
+import './locales';
+
 export { ExportAction } from './components/ExportAction';
 export { NewReportScreen } from './screens/NewReportScreen';
 export { ReportsScreen } from './screens/ReportsScreen';

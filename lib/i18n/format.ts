@@ -1,3 +1,6 @@
+// Registers the common error strings.
+import './locales';
+
 import { useMemo } from 'react';
 
 import { type DateStyle, formatKyiv, formatMoment, type Instant, kyivDay } from '@domain/kyiv-time';
