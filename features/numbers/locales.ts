@@ -38,7 +38,7 @@ export const useStrings = defineStrings('numbers', {
     select: {
       start: 'Select numbers',
       stop: 'Stop selecting',
-      line: 'Select {{name}}',
+      line: 'Select this number',
       all: 'Select all {{total, number}}',
       hidden_one: '{{count, number}} selected number is hidden by the search or filters.',
       hidden_other: '{{count, number}} selected numbers are hidden by the search or filters.',
@@ -109,7 +109,7 @@ export const useStrings = defineStrings('numbers', {
     select: {
       start: 'Вибрати номери',
       stop: 'Завершити вибір',
-      line: 'Вибрати {{name}}',
+      line: 'Вибрати цей номер',
       all: 'Вибрати всі: {{total, number}}',
       hidden_one: 'Пошук або фільтри приховують {{count, number}} вибраний номер.',
       hidden_few: 'Пошук або фільтри приховують {{count, number}} вибрані номери.',

@@ -39,10 +39,12 @@ export function RowViewport({
   const scrollOffset = useRef(0);
   const revealedRow = useRef<{ index: number; offset: number }>(null);
   const [topRowIndex, setTopRowIndex] = useState(0);
+  const [isScrolled, setIsScrolled] = useState(false);
   const [height, setHeight] = useState(useWindowDimensions().height);
 
   function recordOffset(offset: number): void {
     scrollOffset.current = offset;
+    setIsScrolled(offset > 0);
     setTopRowIndex(Math.floor(offset / rowHeight));
   }
 
@@ -72,8 +74,8 @@ export function RowViewport({
 
   useImperativeHandle(ref, () => ({ scrollToOffset, scrollRowIntoView }));
 
-  const visibleRowCount = Math.ceil(height / rowHeight) + 1;
-  const overscan = topRowIndex > 0 ? OVERSCAN_ROW_COUNT : 0;
+  const visibleRowCount = Math.ceil(height / rowHeight);
+  const overscan = isScrolled ? OVERSCAN_ROW_COUNT : 0;
   const startIndex = Math.max(0, Math.min(topRowIndex, lines.length - visibleRowCount) - overscan);
   const endIndex = startIndex + visibleRowCount + 2 * overscan;
   const poolSize = visibleRowCount + 2 * OVERSCAN_ROW_COUNT;

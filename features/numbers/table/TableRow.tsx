@@ -3,7 +3,6 @@ import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 
 import { CheckMark } from '@/components/form';
 import { Touchable } from '@/components/ui';
-import { lineFullName } from '@/features/lines';
 import { useFormat } from '@/lib/i18n';
 import { colors } from '@/lib/theme';
 import type { Line } from '@domain/line';
@@ -29,12 +28,35 @@ interface TableRowProps {
   /** The keyboard is on it. */
   ringed: boolean;
   onOpen: (line: Line) => void;
-  onSelect: (line: Line, selected: boolean, asRange: boolean) => void;
+  onSelect: (index: number, selected: boolean, asRange: boolean) => void;
 }
+
+// It does not take the line, so it skips rendering when a search or sort puts another in its row.
+const CheckboxCell = memo(function CheckboxCell({
+  index,
+  selected,
+  open,
+  onSelect,
+}: Pick<TableRowProps, 'index' | 'selected' | 'open' | 'onSelect'>): ReactNode {
+  const t = useStrings();
+  return (
+    <View role="cell">
+      <Touchable
+        role="checkbox"
+        aria-label={t('select.line')}
+        aria-checked={selected}
+        tabIndex={-1}
+        onPress={(event) => onSelect(index, !selected, withShift(event))}
+        style={[styles.tick, open && styles.open]}
+      >
+        <CheckMark checked={selected} />
+      </Touchable>
+    </View>
+  );
+});
 
 export const TableRow = memo(function TableRow(props: TableRowProps): ReactNode {
   const { line, index, layout, names, selected, open, ringed, onOpen, onSelect } = props;
-  const t = useStrings();
   const format = useFormat();
   return (
     <Touchable
@@ -46,7 +68,7 @@ export const TableRow = memo(function TableRow(props: TableRowProps): ReactNode 
       aria-current={open}
       tabIndex={-1}
       feedback="tint"
-      onPress={(event) => (withShift(event) ? onSelect(line, true, true) : onOpen(line))}
+      onPress={(event) => (withShift(event) ? onSelect(index, true, true) : onOpen(line))}
       style={[
         styles.row,
         { height: layout.rowHeight },
@@ -54,18 +76,7 @@ export const TableRow = memo(function TableRow(props: TableRowProps): ReactNode 
         ringed && styles.ringed,
       ]}
     >
-      <View role="cell">
-        <Touchable
-          role="checkbox"
-          aria-label={t('select.line', { name: lineFullName(line) })}
-          aria-checked={selected}
-          tabIndex={-1}
-          onPress={(event) => onSelect(line, !selected, withShift(event))}
-          style={[styles.tick, open && styles.open]}
-        >
-          <CheckMark checked={selected} />
-        </Touchable>
-      </View>
+      <CheckboxCell index={index} selected={selected} open={open} onSelect={onSelect} />
       {layout.columns.map((column) =>
         renderCell(column, { line, names, format, stacked: layout.stacked }),
       )}

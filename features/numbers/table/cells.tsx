@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { Column, Money, Row, Text, type TextProps } from '@/components/ui';
+import { Column, Row, Text, type TextProps } from '@/components/ui';
 import { isOverLimit, lineName, StatusBadge } from '@/features/lines';
 import type { Format } from '@/lib/i18n';
 import { space } from '@/lib/theme';
@@ -14,6 +14,7 @@ import type { Names } from '../sort';
 
 const LABEL_PROPS = { variant: 'strong', color: 'text' } as const;
 const NO_LABEL_PROPS = { variant: 'body', color: 'muted' } as const;
+const AMOUNT_PROPS = { variant: 'strong', color: 'text', align: 'right', figures: true } as const;
 
 interface RowData {
   line: Line;
@@ -52,15 +53,16 @@ const TextCell = memo(function TextCell({
   width,
   text,
   color = 'muted',
+  style,
   ...props
-}: CellProps & Pick<TextProps, 'color' | 'variant'> & { text: string | null }): ReactNode {
+}: CellProps & TextProps & { text: string | null }): ReactNode {
   return (
     <Text
       {...props}
       role="cell"
       color={color}
       numberOfLines={1}
-      style={[styles.textCell, { width }]}
+      style={[styles.textCell, style, { width }]}
     >
       {text ?? '—'}
     </Text>
@@ -132,13 +134,12 @@ export function renderCell(
           <Spend bare line={line} />
         </ViewCell>
       ) : (
-        <Money
+        <TextCell
           key={key}
-          bare
-          role="cell"
-          align="right"
-          amount={line.monthSpend}
-          style={[styles.textCell, styles.lastCell, { width }]}
+          {...AMOUNT_PROPS}
+          width={width}
+          text={format.amount(line.monthSpend)}
+          style={styles.lastCell}
         />
       );
   }

@@ -20,7 +20,7 @@ export interface Cursor {
   step: (rows: number, selecting?: boolean) => void;
   pointAt: (line: Line) => void;
   /** A range runs from the line last pointed at. */
-  select: (line: Line, selected: boolean, asRange: boolean) => void;
+  select: (rowIndex: number, selected: boolean, asRange: boolean) => void;
 }
 
 interface CursorOptions {
@@ -55,9 +55,11 @@ export function useCursor({ lines, view, list }: CursorOptions): Cursor {
     focusById(TABLE_ID);
   });
 
-  const select = useStableCallback((line: Line, selected: boolean, asRange: boolean) => {
+  const select = useStableCallback((rowIndex: number, selected: boolean, asRange: boolean) => {
+    const line = lines[rowIndex];
+    if (!line) return;
     const anchor = asRange ? lines.findIndex(({ id }) => id === anchorId.current) : -1;
-    setSelected(anchor < 0 ? [line] : between(lines, anchor, lines.indexOf(line)), selected);
+    setSelected(anchor < 0 ? [line] : between(lines, anchor, rowIndex), selected);
     moveTo(line);
   });
 
