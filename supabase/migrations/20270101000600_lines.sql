@@ -75,6 +75,12 @@ using (company_id = (select private.my_company_id()));
 
 grant select on public.lines, public.line_services, public.forwardings to authenticated;
 
+create view private.line_forwarding with (security_invoker = true) as
+select line_id, jsonb_object_agg(
+  condition, jsonb_strip_nulls(jsonb_build_object('target', target, 'delaySec', delay_sec))
+) as rules
+from public.forwardings group by line_id;
+
 -- A line's services and forwarding as operations and events spell them.
 create view private.line_settings with (security_invoker = true) as
 select
@@ -83,15 +89,10 @@ select
     select jsonb_object_agg(s.service_id, true)
     from public.line_services s where s.line_id = l.id and s.active
   ), '{}') as services,
-  coalesce((
-    select jsonb_object_agg(
-      f.condition, jsonb_strip_nulls(jsonb_build_object('target', f.target, 'delaySec', f.delay_sec))
-    )
-    from public.forwardings f where f.line_id = l.id
-  ), '{}') as forwarding
+  coalesce((select rules from private.line_forwarding where line_id = l.id), '{}') as forwarding
 from public.lines l;
 
-grant select on private.line_settings to authenticated;
+grant select on private.line_forwarding to authenticated;
 
 -- Writes `services` and `forwarding` from rows of {line_id, company_id, payload}.
 create function private.apply_line_settings(p_rows jsonb) returns void

@@ -57,7 +57,9 @@ begin
           extract(epoch from l.last_used_at)::bigint,
           l.remaining_minutes, l.remaining_data_mb, l.remaining_sms,
           array(select s.service_id from public.line_services s where s.line_id = l.id and s.active),
-          (select s.forwarding from private.line_settings s where s.line_id = l.id),
+          -- Not line_settings, which reads `lines` by id. Where most companies are small, the planner
+          -- does that through lines_sync_idx, scanning the whole company for each line.
+          coalesce((select f.rules from private.line_forwarding f where f.line_id = l.id), '{}'),
           array(select o.type from public.operations o where o.line_id = l.id and o.state = 'pending'),
           array(
             select json_build_array(
