@@ -20,7 +20,8 @@ export default defineConfig({
     serviceWorkers: 'block',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: chromiumOptions(),
+    // A test's page is closed before V8's optimizing compilers repay their CPU time.
+    launchOptions: chromiumOptions(['--js-flags=--no-opt --no-maglev']),
   },
   projects: [
     {

@@ -26,6 +26,9 @@ const STEPS = {
 
 const DEFAULT_STEPS = ['jest', 'browser'];
 
+// With the default young generation, Babel spends a tenth of its time in garbage collection.
+const NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
+
 const stepNames = process.argv.length > 2 ? process.argv.slice(2) : DEFAULT_STEPS;
 const unknownStep = stepNames.find((name) => !(name in STEPS));
 if (unknownStep) {
@@ -39,7 +42,7 @@ async function runCommand(command: string[]): Promise<boolean> {
   const child = spawn('npx', command, {
     stdio: 'inherit',
     // A deployer's .env holds a secret too, so the bundles are made with secrets in reach.
-    env: { ...process.env, ...EXPO_ENV, ...LOCAL_SECRETS },
+    env: { ...process.env, ...EXPO_ENV, ...LOCAL_SECRETS, NODE_OPTIONS },
   });
   await once(child, 'exit');
   return child.exitCode === 0;

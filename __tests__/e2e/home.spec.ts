@@ -1,5 +1,6 @@
 import { sql } from '@/dev/backend/database';
 import { createCompany, settlePending } from '@/dev/fixtures/company';
+import { issueDocument } from '@/dev/fixtures/files';
 import { charge } from '@/dev/fixtures/ledger';
 import { feedLedger, recentMonths } from '@/dev/sample/load';
 
@@ -107,4 +108,21 @@ test('an account in debt opens its lines, selected @phone', async ({ page }) => 
 
   await expectLines(page, ['Gate']);
   await expect(page.getByRole('toolbar')).toContainText('1 selected');
+});
+
+test('more documents to sign than one page holds are not given as an exact count @phone', async ({
+  page,
+}) => {
+  const { company, manager } = await managedCompany();
+  const columns = 'company_id, title, file_name, file_size, sha256, issued_by, sign_by';
+  await sql(
+    `insert into documents (${columns})
+     select ${columns} from documents, generate_series(1, 30) where id = $1`,
+    [await issueDocument(manager, company.id)],
+  );
+
+  await openAs(page, company.email);
+
+  await expect(getLink(page, 'Documents to sign: more than 30')).toBeVisible();
+  await expectFinished(page, 'home-documents');
 });

@@ -80,6 +80,7 @@ export async function busyCompany() {
     ...{ managerEmail, requestId, documentId, report, reportId, savedReportId: saved.id },
     coordinatorId: (await api.rpc('my_profile')).id,
     wrongDocumentId: await issueDocument(manager, company.id, { title: secret }),
+    otherDocumentId: await issueDocument(manager, company.id, { title: secret }),
     signCode: await mailSignCode(api, company.email, documentId),
     unissuedFile: await uploadAs(manager, company.id, pdf()),
   };

@@ -114,7 +114,8 @@ export function everyCall(busy) {
         description: 'It is bent.',
       },
       replyToRequest: { requestId, text: 'Here it is.' },
-      requestSignCode: { documentId },
+      // Another document, since a new code would replace `busy.signCode`.
+      requestSignCode: { documentId: busy.otherDocumentId },
       confirmSign: { documentId, code: busy.signCode },
       sendMessage: { companyId: company.id, authorId: busy.coordinatorId, text: 'Hello' },
       previewReport: report,

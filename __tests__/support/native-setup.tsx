@@ -4,6 +4,9 @@ import { device } from './device';
 
 configure({ asyncUtilTimeout: 20_000 });
 
+// React's development build captures a stack for each element, and Jest raises the limit to 100.
+Error.stackTraceLimit = 10;
+
 Object.assign(globalThis, globalThis.nodeWeb, {
   async fetch(url, request = {}) {
     if (!device.online) throw new TypeError('Network request failed');

@@ -1,4 +1,5 @@
 import chunk from 'lodash/chunk';
+import once from 'lodash/once';
 
 import { type Day, kyivDay, monthOf } from '@domain/kyiv-time';
 import type { AccountRow, LineRow, TransactionRow } from '@domain/operator/feeds';
@@ -9,10 +10,10 @@ import { operator } from '../backend/operator';
 
 const FEED_ROWS = 2000;
 
-export async function feedCatalogue(): Promise<void> {
+export const feedCatalogue = once(async (): Promise<void> => {
   await operator('feedTariffs', { rows: TARIFFS });
   await operator('feedServices', { rows: SERVICES });
-}
+});
 
 export async function feedLines(lines: LineRow[]): Promise<void> {
   for (const rows of chunk(lines, FEED_ROWS)) await operator('feedLines', { rows });

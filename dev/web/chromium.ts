@@ -43,11 +43,16 @@ function installChromium(): string | undefined {
   return findChromium();
 }
 
-export function chromiumOptions(): LaunchOptions {
+export function chromiumOptions(extraArgs: string[] = []): LaunchOptions {
   return {
     executablePath: findChromium() ?? installChromium(),
     // Users' browsers block pop-ups, so the tests' must too.
     ignoreDefaultArgs: ['--disable-popup-blocking'],
-    args: ['--disable-gpu', '--disable-quic', `--disable-features=${DISABLED_FEATURES.join()}`],
+    args: [
+      '--disable-gpu',
+      '--disable-quic',
+      `--disable-features=${DISABLED_FEATURES.join()}`,
+      ...extraArgs,
+    ],
   };
 }
