@@ -55,6 +55,11 @@ test('rows under a second header with swapped columns are errors', async () => {
   expect(await preview(file)).toEqual({ ...clean(CANTEEN), errors: [[4, 'import_other_header']] });
 });
 
+test('rows under a header in two languages are imported', async () => {
+  const file = csv('Number;Label;Limit', 'Номер;Підпис;Ліміт', '0501234567;Їдальня;250,50');
+  expect((await preview(file)).changes).toEqual([CANTEEN]);
+});
+
 test('a mistyped number in the first row of a file with no header is an error', async () => {
   const file = csv('050 123 45 6;Іван', '0501234567;Олена');
   expect((await preview(file)).errors).toEqual([[1, 'invalid_phone']]);

@@ -51,9 +51,10 @@ function collectDataRows(rows: TableRow[], header: TableRow, shape: TableShape):
   let isBelowHeader = false;
   let otherHeaderRow: number | undefined;
   for (const row of rows) {
+    // A header's second line, such as its translation, does not start another table.
+    const canStartTable = row.number !== header.number + 1 && !hasLongNumber(row);
     const isHeader =
-      isEqual(row.cells, header.cells) ||
-      (!hasLongNumber(row) && countKnownHeadings(row, shape) > 1);
+      isEqual(row.cells, header.cells) || (canStartTable && countKnownHeadings(row, shape) > 1);
     if (isHeader) {
       isBelowHeader = true;
       otherHeaderRow = getHeaderKey(row) === getHeaderKey(header) ? undefined : row.number;
