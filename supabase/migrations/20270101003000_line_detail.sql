@@ -20,7 +20,6 @@ begin
   return line;
 end $$;
 
--- What Number detail shows beyond the synced line.
 -- True once a later operation of the same type sets the same services or forwarding conditions.
 create function private.is_superseded(p_operation public.operations) returns boolean
 language sql stable set search_path = '' as $$
@@ -38,6 +37,7 @@ $$;
 
 grant execute on function private.is_superseded to authenticated;
 
+-- What Number detail shows beyond the synced line.
 create function public.line_detail(p_line_id uuid) returns jsonb
 language plpgsql stable set search_path = '' as $$
 declare
