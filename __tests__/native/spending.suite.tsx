@@ -14,6 +14,17 @@ test('an account in debt opens from Home with its transactions', async () => {
   await expectText('−600.00 UAH');
 });
 
+test('a failed change on Home opens its line, selected', async () => {
+  const { company, api } = await managedCompany({ lines: 2 });
+  await api.change([company.lines[1]], { type: 'suspend' });
+  await settlePending(company, 'The switch did not answer');
+  await launch('/', company.email);
+
+  await press(/^1 change failed/);
+
+  await expectText('1 selected');
+});
+
 test('a low-balance threshold is saved', async () => {
   const { company } = await createSpendingCompany();
   await launch(`/accounts/${company.accounts[0].id}`, company.email);
