@@ -4,7 +4,7 @@ import { sql } from '@/dev/backend/database';
 import { operator } from '@/dev/backend/operator';
 import { createCompany, refeedLine, settlePending } from '@/dev/fixtures/company';
 
-import { apiAs } from '../support/api';
+import { apiAs, changeAtShownPrice } from '../support/api';
 
 const TO_PRO = { type: 'tariff', tariffId: 'pro' };
 const NO_ROAMING = { type: 'block', services: { roaming: true } };
@@ -135,4 +135,17 @@ test('a batch counts its results, offers each failure for one retry, and is its 
       status: 404,
     });
   }
+});
+
+test('a failed tariff change is not offered for a retry after a change to another tariff', async () => {
+  const company = await createCompany({ lines: 2 });
+  const [changedAgain, untouched] = company.lines;
+  const api = await apiAs(company.email);
+  const { batchId } = await changeAtShownPrice(api, company.lines, TO_PRO);
+  await settlePending(company, 'No answer');
+
+  await changeAtShownPrice(api, [changedAgain], { type: 'tariff', tariffId: 'max' });
+
+  const { retryLineIds } = await api.rpc('batch_progress', { p_batch_id: batchId });
+  expect(retryLineIds).toEqual([untouched.id]);
 });

@@ -1,9 +1,10 @@
 import { sql } from '@/dev/backend/database';
 import { createCompany, refeedLine, settlePending } from '@/dev/fixtures/company';
 import { charge } from '@/dev/fixtures/ledger';
+import { createOffer } from '@/dev/fixtures/sales';
 import { feedLedger, recentMonths } from '@/dev/sample/load';
 
-import { apiAs } from '../support/api';
+import { apiAs, changeAtShownPrice } from '../support/api';
 
 test('charges are summed by category and cut at midnight in Kyiv', async () => {
   const company = await createCompany({ lines: 2 });
@@ -94,3 +95,23 @@ describe('a failed roaming block', () => {
     });
   });
 });
+
+test.each([
+  { laterKind: 'bundle', failedCount: 1 },
+  { laterKind: 'discount', failedCount: 0 },
+])(
+  'a failed discount offer followed by a $laterKind offer counts as $failedCount failed',
+  async ({ laterKind, failedCount }) => {
+    const company = await createCompany();
+    const api = await apiAs(company.email);
+    const failedOffer = await createOffer(company, 'discount');
+    const laterOffer = await createOffer(company, laterKind);
+    await changeAtShownPrice(api, company.lines, { type: 'offer', offerId: failedOffer.id });
+    await settlePending(company, 'No answer');
+
+    await changeAtShownPrice(api, company.lines, { type: 'offer', offerId: laterOffer.id });
+
+    const { failed } = await api.rpc('unfinished_changes');
+    expect(failed?.count ?? 0).toBe(failedCount);
+  },
+);

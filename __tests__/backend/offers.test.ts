@@ -6,15 +6,12 @@ import { kyivDay } from '@domain/kyiv-time';
 import { monthlyFeeOf } from '@domain/line-fees';
 import { shiftDays } from '@domain/period';
 
-import { apiAs } from '../support/api';
+import { apiAs, changeAtShownPrice } from '../support/api';
 
 async function customer(lines = 1) {
   const company = await createCompany({ lines });
   const api = await apiAs(company.email);
-  async function request(on, change) {
-    const { price } = await api.invoke('previewChange', { lineIds: on.map((it) => it.id), change });
-    return api.change(on, change, price);
-  }
+  const request = (on, change) => changeAtShownPrice(api, on, change);
   return {
     company,
     lines: company.lines,

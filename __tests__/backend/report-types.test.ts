@@ -13,6 +13,7 @@ import { reportTypeSchema } from '@domain/report';
 import { reportPreviewSchema } from '@domain/report-table';
 import { REPORT_NAMES } from '@domain/report-wording';
 
+import { changeAtShownPrice } from '../support/api';
 import { cellsIn, expectedReport } from '../support/report-books';
 import { unspaced } from '../support/report-files';
 import { columnOf, companyWithBooks, expectReport, requestFor } from '../support/reporting';
@@ -230,8 +231,7 @@ test('a line under an offer is shown at the fees that it pays', async () => {
   for (const [index, kind] of ['tariff', 'discount', 'bundle'].entries()) {
     const line = company.lines[index];
     const change = { type: 'offer', offerId: (await createOffer(company, kind)).id };
-    const { price } = await company.api.invoke('previewChange', { lineIds: [line.id], change });
-    await company.api.change([line], change, price);
+    await changeAtShownPrice(company.api, [line], change);
   }
   await settlePending(company);
 

@@ -50,7 +50,7 @@ test('a bulk change is previewed, followed line by line, and its failures are re
   expect(await settlePending(company)).toHaveLength(2);
   await expect(batch).toContainText('2 of 2 done');
   await button(batch, 'Back').click();
-  await expect(batch).toContainText('The change has been sent again since');
+  await expect(batch).toContainText('A newer change to this setting has been sent since');
   await expect(button(batch, 'Retry failed')).toBeHidden();
 });
 

@@ -1,4 +1,4 @@
-export { apiAs, apiOf } from '@/dev/backend/api';
+export { apiAs, apiOf, changeAtShownPrice } from '@/dev/backend/api';
 
 /** Every row of a paged RPC. */
 export async function allPages(api, name, args = {}, cursor = null) {

@@ -11,13 +11,8 @@ import { createGoldenNumbers, createOffer } from '@/dev/fixtures/sales';
 import { waitFor } from '@/dev/wait-for';
 import { kyivDay } from '@domain/kyiv-time';
 
+import { changeAtShownPrice } from './api';
 import { fileRequest, managedCompany } from './managed-company';
-
-/** Sends a change at the price that its preview shows. */
-async function changeAtShownPrice(api, line, change) {
-  const { price } = await api.invoke('previewChange', { lineIds: [line.id], change });
-  return api.change([line], change, price);
-}
 
 async function uploadChatImage({ client }, company) {
   const path = `${company.id}/${randomUUID()}.png`;
@@ -40,10 +35,10 @@ export async function busyCompany() {
     rows: [charge(used, 7_654_321, { description: secret }), topUp(account, 1_234_567)],
   });
   const offer = await createOffer(company, 'bundle', { title: secret });
-  await changeAtShownPrice(api, used, { type: 'offer', offerId: offer.id });
+  await changeAtShownPrice(api, [used], { type: 'offer', offerId: offer.id });
   await api.write('createEsim', { lineId: used.id, eid: EID });
   await settlePending(company);
-  const { batchId } = await changeAtShownPrice(api, waiting, { type: 'tariff', tariffId: 'pro' });
+  const { batchId } = await changeAtShownPrice(api, [waiting], { type: 'tariff', tariffId: 'pro' });
 
   const [heldNumber, freeNumber] = await createGoldenNumbers([{}, {}]);
   await api.write('reserveGolden', { lineId: holding.id, msisdn: heldNumber });

@@ -2,7 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import type { SupabaseClient } from '@supabase/supabase-js';
 
-import { type Change, type ChangeOutcome, FREE, type Price } from '@domain/change';
+import {
+  type Change,
+  type ChangeOutcome,
+  changePreviewSchema,
+  FREE,
+  type Price,
+} from '@domain/change';
 import type { Line } from '@domain/line';
 import { type SyncCursor, syncPageSchema, unpackLines } from '@domain/line-codec';
 import { Refusal, refusalBodySchema, refusalFromDatabase } from '@domain/refusal';
@@ -84,4 +90,15 @@ export function apiOf(client: SupabaseClient): Api {
 
 export async function apiAs(email: string): Promise<Api> {
   return apiOf((await signIn(email)).client);
+}
+
+/** Sends `change` at the price that its preview shows. */
+export async function changeAtShownPrice(
+  api: Api,
+  lines: { id: string }[],
+  change: Change,
+): Promise<ChangeOutcome> {
+  const lineIds = lines.map((line) => line.id);
+  const preview = await api.invoke('previewChange', { lineIds, change });
+  return api.change(lines, change, changePreviewSchema.parse(preview).price);
 }

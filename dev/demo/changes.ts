@@ -1,17 +1,8 @@
-import { type Change, changePreviewSchema } from '@domain/change';
 import type { Line } from '@domain/line';
 
 import { DEMO_COLLEAGUE, DEMO_COMPANIES } from './cast';
 import type { DemoPart } from './part';
-import type { Api } from '../backend/api';
-
-async function ask(api: Api, lines: Line[], change: Change): Promise<void> {
-  const lineIds = lines.map((line) => line.id);
-  const { price } = changePreviewSchema.parse(
-    await api.invoke('previewChange', { lineIds, change }),
-  );
-  await api.change(lines, change, price);
-}
+import { changeAtShownPrice } from '../backend/api';
 
 /** A morning's work by two coordinators, so that history has something to show. */
 export const changesDemo: DemoPart = {
@@ -24,17 +15,23 @@ export const changesDemo: DemoPart = {
     );
     const take = (count: number): Line[] => untouched.splice(0, count);
 
-    await ask(colleague, take(24), { type: 'block', services: { internationalCalls: true } });
-    await ask(coordinator, take(1), { type: 'tariff', tariffId: 'pro' });
-    await ask(colleague, take(1), { type: 'suspend', reason: 'leave' });
-    await ask(coordinator, take(6), { type: 'service', services: { europe: true } });
-    await ask(coordinator, take(1), {
+    await changeAtShownPrice(colleague, take(24), {
+      type: 'block',
+      services: { internationalCalls: true },
+    });
+    await changeAtShownPrice(coordinator, take(1), { type: 'tariff', tariffId: 'pro' });
+    await changeAtShownPrice(colleague, take(1), { type: 'suspend', reason: 'leave' });
+    await changeAtShownPrice(coordinator, take(6), { type: 'service', services: { europe: true } });
+    await changeAtShownPrice(coordinator, take(1), {
       type: 'forwarding',
       forwarding: { always: { target: '+380562000100' } },
     });
     await settle();
 
-    await ask(colleague, take(1), { type: 'service', services: { 'static-ip': true } });
+    await changeAtShownPrice(colleague, take(1), {
+      type: 'service',
+      services: { 'static-ip': true },
+    });
     await settle('No static addresses are left in the company’s pool');
   },
 };

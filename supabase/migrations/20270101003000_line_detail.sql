@@ -20,13 +20,15 @@ begin
   return line;
 end $$;
 
--- True once a later operation of the same type sets the same services or forwarding conditions.
+-- True once a later operation of the same type sets the same services, forwarding conditions or
+-- kind of offer.
 create function private.is_superseded(p_operation public.operations) returns boolean
 language sql stable set search_path = '' as $$
   select exists (
     select from public.operations later
     where later.line_id = p_operation.line_id and later.position > p_operation.position
       and later.type = p_operation.type
+      and later.payload #> '{offer,kind}' is not distinct from p_operation.payload #> '{offer,kind}'
       and coalesce(later.payload -> 'services', later.payload -> 'forwarding', '{}') ?& array(
         select jsonb_object_keys(
           coalesce(p_operation.payload -> 'services', p_operation.payload -> 'forwarding')

@@ -46,13 +46,9 @@ begin
       )
       from public.operations where batch_id = batch.id and state in ('pending', 'failed')
     ),
-    -- The lines that failed and have not been asked for the same change since.
     'retryLineIds', array(
       select o.line_id from public.operations o
-      where o.batch_id = batch.id and o.state = 'failed' and o.position = (
-        select max(again.position) from public.operations again
-        where again.line_id = o.line_id and again.payload @> o.payload
-      )
+      where o.batch_id = batch.id and o.state = 'failed' and not private.is_superseded(o)
     )
   );
 end $$;

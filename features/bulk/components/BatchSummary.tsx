@@ -33,7 +33,7 @@ function Standing({ counts, retryLineIds }: BatchProgress): ReactNode {
         <Notice
           tone="danger"
           title={t('failed', { count: failed })}
-          text={t(retryLineIds.length > 0 ? 'seeReasons' : 'retried')}
+          text={t(retryLineIds.length > 0 ? 'seeReasons' : 'superseded')}
         />
       )}
     </>
