@@ -3,7 +3,9 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { createCompany, settlePending } from '@/dev/fixtures/company';
 
 import { apiAs } from '../support/api';
-import { expectText, fill, launch, press, setOnline } from '../support/native';
+import { device } from '../support/device';
+import { expectText, fill, launch, pollNow, press, setOnline } from '../support/native';
+import { createSpendingCompany } from '../support/spending-company';
 
 test('a number is labelled, changed and suspended from its own screen', async () => {
   const company = await createCompany();
@@ -68,4 +70,35 @@ test('several numbers are blocked at once, and the failures are retried', async 
   await expectText('2 numbers are waiting for the operator');
   await settlePending(company);
   await expectText('2 of 2 done');
+});
+
+test('a line that the preview skipped is not changed without a new preview', async () => {
+  const company = await createCompany({ lines: [{ status: 'suspended' }, {}] });
+  const api = await apiAs(company.email);
+  await api.change([company.lines[1]], { type: 'suspend', reason: 'lostOrStolen' });
+  await launch('/numbers?select=all', company.email);
+  await press('Resume');
+  await press('Continue');
+  await expectText('1 number skipped');
+
+  await settlePending(company);
+  await press('Confirm');
+
+  await expectText('Applies to 2 numbers');
+  expect(await settlePending(company)).toEqual([]);
+});
+
+test('"Block paid extras" sends a new request after one whose response was lost has failed', async () => {
+  const { company } = await createSpendingCompany();
+  await launch(`/numbers/${company.lines[0].id}`, company.email);
+  device.dropResponseOf = '/requestChange';
+  await press('Block paid extras');
+  await expectText('Pending');
+  await settlePending(company, 'The switch did not answer');
+  await pollNow();
+
+  await press('Block paid extras');
+
+  await expectText('Pending');
+  expect(await settlePending(company)).toMatchObject([{ type: 'block' }]);
 });

@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { createCompany, settlePending } from '@/dev/fixtures/company';
+import { createCompany, refeedLine, settlePending } from '@/dev/fixtures/company';
 import { EID } from '@/dev/fixtures/esim';
 import { createGoldenNumbers, createOffer, withdrawGoldenNumbers } from '@/dev/fixtures/sales';
 import { formatPhone } from '@domain/phone';
 
-import { expectText, fill, launch, press } from '../support/native';
+import { apiAs } from '../support/api';
+import { expectText, fill, launch, pollNow, press } from '../support/native';
 
 afterAll(withdrawGoldenNumbers);
 
@@ -35,6 +36,23 @@ test('a line gets a golden number and then an eSIM code', async () => {
   await settlePending(company);
   await expectText(/^LPA:1\$/);
   expect(await screen.findByRole('img', { name: 'QR code of the eSIM' })).toBeOnTheScreen();
+});
+
+test('a voided eSIM order offers a new code only once the operator has settled it', async () => {
+  const company = await createCompany();
+  const [line] = company.lines;
+  const api = await apiAs(company.email);
+  await api.write('createEsim', { lineId: line.id, eid: EID });
+  await refeedLine(line, { status: 'suspended' });
+  await refeedLine(line, { status: 'active' });
+  await launch(`/numbers/${line.id}/esim`, company.email);
+  await expectText(/once the operator has closed this order/);
+  expect(screen.queryByText('Issue a new code')).toBeNull();
+
+  await settlePending(company, 'The order was voided');
+  await pollNow();
+
+  await expectText('Issue a new code');
 });
 
 test('an offer is activated on the chosen lines', async () => {

@@ -3,6 +3,8 @@ const listeners = new Set();
 /** The network of the phone that native tests run on. */
 export const device = {
   online: true,
+  /** The next request to a URL with this ending reaches the backend, but gets no response. */
+  dropResponseOf: null,
 
   setOnline(online) {
     device.online = online;

@@ -13,7 +13,12 @@ Object.assign(globalThis, globalThis.nodeWeb, {
     // Loading the app blocks for so long that the backend drops a kept-alive connection unnoticed.
     const headers = new Headers(request.headers);
     headers.set('Connection', 'close');
-    return globalThis.nodeWeb.fetch(url, { ...request, headers });
+    const response = await globalThis.nodeWeb.fetch(url, { ...request, headers });
+    if (device.dropResponseOf && response.url.endsWith(device.dropResponseOf)) {
+      device.dropResponseOf = null;
+      throw new TypeError('Network request failed');
+    }
+    return response;
   },
   // A phone has one, and the SDK will not start without. The app never opens it.
   WebSocket: class {},

@@ -46,6 +46,9 @@ export async function expectText(text) {
 
 export const setOnline = (online) => act(async () => device.setOnline(online));
 
+/** Has the app poll at once, as it does on a reconnect, so that a test need not wait for it. */
+export const pollNow = () => setOnline(true);
+
 afterEach(async () => {
   await cleanupAsync();
   device.setOnline(true);
