@@ -1,5 +1,6 @@
 import times from 'lodash/times';
 
+import { sql } from '@/dev/backend/database';
 import { createCompany } from '@/dev/fixtures/company';
 import { blankPdf, uploadAs } from '@/dev/fixtures/files';
 import { createCoordinator, endRateMinute } from '@/dev/fixtures/people';
@@ -21,7 +22,11 @@ test('a person calls functions 600 times a minute at most', async () => {
   const save = (api) =>
     api.write('setBalanceThreshold', { accountId: company.accounts[0].id, threshold: 1 });
 
-  await repeat(590, () => hasty.rpc('admit_caller'));
+  // One statement counts the first 590, so that a slow computer still fits all in one minute.
+  await sql(
+    'select private.count_call(id) from coordinators, generate_series(1, 590) where email = $1',
+    [company.email],
+  );
   await repeat(10, () => save(hasty));
   await expect(save(hasty)).rejects.toMatchObject({
     status: 429,
