@@ -5,30 +5,23 @@ const aliases = {
 const modulePathIgnorePatterns = ['<rootDir>/.local/', '<rootDir>/dist/'];
 
 const dropClosedConnections = '<rootDir>/__tests__/support/drop-closed-connections.ts';
+const esbuildTransformer = '<rootDir>/__tests__/support/esbuild-transformer.js';
 
 const inNode = (displayName, options) => ({
   displayName,
   testEnvironment: 'node',
   moduleNameMapper: aliases,
   modulePathIgnorePatterns,
-  transform: {
-    '\\.(tsx?|mjs)$': [
-      'babel-jest',
-      {
-        configFile: false,
-        presets: [
-          ['@babel/preset-env', { targets: { node: 'current' } }],
-          '@babel/preset-typescript',
-        ],
-      },
-    ],
-  },
+  transform: { '\\.(tsx?|mjs)$': esbuildTransformer },
   transformIgnorePatterns: ['/node_modules/(?!hucre/)'],
   ...options,
 });
 
 const onPhone = (platform) => {
   const { transform, transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);
+  const [, { caller }] = transform['\\.[jt]sx?$'];
+  // Metro compiles for Hermes. Without `engine`, Babel also rewrites classes and async functions.
+  const babelForHermes = ['babel-jest', { caller: { ...caller, engine: 'hermes' } }];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
@@ -43,7 +36,7 @@ const onPhone = (platform) => {
       ],
     },
     modulePathIgnorePatterns,
-    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+    transform: { '\\.[jt]sx?$': babelForHermes, '\\.mjs$': esbuildTransformer },
     transformIgnorePatterns: transformIgnorePatterns.map((it) => it.replace('(?!(', '(?!(hucre|')),
     moduleNameMapper: {
       ...aliases,
@@ -55,6 +48,7 @@ const onPhone = (platform) => {
 
 module.exports = {
   globalSetup: '<rootDir>/__tests__/support/jest-start.js',
+  testSequencer: '<rootDir>/__tests__/support/native-first-sequencer.js',
   testTimeout: 120_000,
   // Kept-alive connections to the backend take a few seconds to close.
   openHandlesTimeout: 15_000,
