@@ -1,7 +1,13 @@
 import { defineConfig } from '@playwright/test';
 
 import { PORTS } from './dev/ports';
-import { chromiumOptions } from './dev/web/chromium';
+import { chromiumOptions, findHeadlessShell } from './dev/web/chromium';
+
+// A test's page is closed before V8's optimizing compilers repay their CPU time.
+const fullBrowser = chromiumOptions(['--js-flags=--no-opt --no-maglev']);
+
+const phone = { viewport: { width: 390, height: 844 }, hasTouch: true };
+const desktop = { viewport: { width: 1440, height: 900 } };
 
 export default defineConfig({
   testDir: '__tests__/e2e',
@@ -20,21 +26,33 @@ export default defineConfig({
     serviceWorkers: 'block',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    // A test's page is closed before V8's optimizing compilers repay their CPU time.
-    launchOptions: chromiumOptions(['--js-flags=--no-opt --no-maglev']),
+    launchOptions: {
+      ...fullBrowser,
+      executablePath: findHeadlessShell() ?? fullBrowser.executablePath,
+    },
   },
   projects: [
+    { name: 'desktop', use: desktop, grepInvert: /@phone|@full-browser|@outage/ },
+    { name: 'phone', use: phone, grepInvert: /@desktop|@full-browser|@outage/ },
+    // These need the pop-up blocker, the PDF viewer or the check that the site can be installed.
     {
-      name: 'phone',
-      use: { viewport: { width: 390, height: 844 }, hasTouch: true },
-      grepInvert: /@desktop|@outage/,
+      name: 'desktop-full-browser',
+      use: { ...desktop, launchOptions: fullBrowser },
+      grep: /@full-browser/,
+      grepInvert: /@phone/,
     },
     {
-      name: 'desktop',
-      use: { viewport: { width: 1440, height: 900 } },
-      grepInvert: /@phone|@outage/,
+      name: 'phone-full-browser',
+      use: { ...phone, launchOptions: fullBrowser },
+      grep: /@full-browser/,
+      grepInvert: /@desktop/,
     },
     // These stop the shared backend, so they run last and one at a time.
-    { name: 'outage', grep: /@outage/, workers: 1, dependencies: ['phone', 'desktop'] },
+    {
+      name: 'outage',
+      grep: /@outage/,
+      workers: 1,
+      dependencies: ['desktop', 'phone', 'desktop-full-browser', 'phone-full-browser'],
+    },
   ],
 });

@@ -3,6 +3,7 @@ import { once } from 'node:events';
 
 import { LOCAL_SECRETS } from './backend/project';
 import { startBackend } from './backend/start';
+import { NODE_OPTIONS } from './node-options.mjs';
 import { EXPO_ENV } from './web/site';
 
 const STEPS = {
@@ -25,9 +26,6 @@ const STEPS = {
 };
 
 const DEFAULT_STEPS = ['jest', 'browser'];
-
-// With the default young generation, Babel spends a tenth of its time in garbage collection.
-const NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
 
 const stepNames = process.argv.length > 2 ? process.argv.slice(2) : DEFAULT_STEPS;
 const unknownStep = stepNames.find((name) => !(name in STEPS));
@@ -52,10 +50,10 @@ async function runSteps(): Promise<void> {
   for (const [name, command] of Object.entries(STEPS)) {
     if (!stepNames.includes(name)) continue;
     const commands = [command];
-    // The web build for the browser step uses the CPU time that Jest leaves idle.
+    // Preparing the browser step uses the CPU time that Jest leaves idle.
     if (name === 'jest' && stepNames.includes('browser')) {
       await startBackend();
-      commands.push(['tsx', 'dev/web/build-in-background.ts']);
+      commands.push(['tsx', 'dev/web/prepare-tests.ts']);
     }
     const results = await Promise.all(commands.map(runCommand));
     if (results.includes(false)) process.exit(1);

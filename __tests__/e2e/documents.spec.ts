@@ -63,7 +63,7 @@ test('acceptance 11: three wrong codes lock signing for 10 minutes', async ({
   await expect(shown(page, 'Your manager has taken this document back')).toBeVisible();
 });
 
-test('a document is read, signed with the mailed code and downloaded unchanged @desktop', async ({
+test('a document is read, signed with the mailed code and downloaded unchanged @desktop @full-browser', async ({
   page,
 }) => {
   const { company, manager } = await managedCompany();

@@ -95,7 +95,7 @@ function publishRelease() {
 }
 
 onOwnSite(
-  'the site installs, and takes up a new release once nothing typed is at stake @desktop',
+  'the site installs, and takes up a new release once nothing typed is at stake @desktop @full-browser',
   async ({ page, context }) => {
     const { email, lines } = await createCompany();
     const label = page.getByRole('textbox', { name: 'Label' });

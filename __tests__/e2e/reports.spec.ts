@@ -80,7 +80,7 @@ test('acceptance 6: a 13-month period shows an error, and Submit is disabled', a
   expect([file.buffer]).toEqual(await downloadReport(api, await latest(api)));
 });
 
-test('acceptance 7: the back office builds a queued report, the list shows ready and the file opens', async ({
+test('acceptance 7: the back office builds a queued report, the list shows ready and the file opens @full-browser', async ({
   page,
   otherBrowser,
 }) => {

@@ -10,7 +10,7 @@ import { managedCompany } from '../support/managed-company';
 
 const entry = (page, text) => page.getByRole('listitem').filter({ hasText: text });
 
-test('acceptance 10: the manager sets needsInfo with a comment, and the app shows both', async ({
+test('acceptance 10: the manager sets needsInfo with a comment, and the app shows both @full-browser', async ({
   page,
   otherBrowser,
 }) => {

@@ -19,6 +19,12 @@ function collectFaults(context, faults) {
     const isNetworkLog = message.text().startsWith('Failed to load resource');
     if (message.type() === 'error' && !isNetworkLog) faults.push(message.text());
   });
+  // The headless shell has no pop-up blocker, so it would pass a pop-up that users never see.
+  if (!base.info().tags.includes('@full-browser')) {
+    context.on('page', (page) =>
+      page.on('popup', () => faults.push('A test that opens a pop-up needs the tag @full-browser')),
+    );
+  }
   context.on('request', (request) => {
     const { protocol, hostname } = new URL(request.url());
     if (protocol.startsWith('http') && hostname !== '127.0.0.1')

@@ -5,6 +5,7 @@ import { delimiter, join } from 'node:path';
 import { chromium, type LaunchOptions } from '@playwright/test';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+const HEADLESS_SHELL = 'chromium-headless-shell';
 
 const DISABLED_FEATURES = [
   // Each new browser context would start two renderers for the address bar: a second of CPU time.
@@ -23,11 +24,16 @@ const DISABLED_FEATURES = [
   'PreconnectToSearch',
 ];
 
-function findChromium(): string | undefined {
-  const onPath = (process.env.PATH ?? '')
+/** Joins each directory of PATH with each of `names`. */
+function listPathCandidates(names: string[]): string[] {
+  return (process.env.PATH ?? '')
     .split(delimiter)
-    .flatMap((directory) => NAMES.map((name) => join(directory, name)));
-  return process.env.CHROMIUM_PATH ?? [...onPath, chromium.executablePath()].find(existsSync);
+    .flatMap((directory) => names.map((name) => join(directory, name)));
+}
+
+function findChromium(): string | undefined {
+  const candidates = [...listPathCandidates(NAMES), chromium.executablePath()];
+  return process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
 }
 
 function installChromium(): string | undefined {
@@ -38,14 +44,24 @@ function installChromium(): string | undefined {
   });
   if (download.status !== 0) {
     const apt = process.getuid?.() === 0 ? 'apt-get' : 'sudo apt-get';
-    execSync(`${apt} update && ${apt} install -y chromium`, { stdio: 'inherit' });
+    execSync(`${apt} update && ${apt} install -y chromium ${HEADLESS_SHELL}`, { stdio: 'inherit' });
   }
   return findChromium();
 }
 
+export function findOrInstallChromium(): string | undefined {
+  return findChromium() ?? installChromium();
+}
+
+/** Chromium without the browser's own UI: a quarter less CPU time, and no pop-up blocker. */
+export function findHeadlessShell(): string | undefined {
+  if (process.env.CHROMIUM_PATH) return undefined;
+  return listPathCandidates([HEADLESS_SHELL]).find(existsSync);
+}
+
 export function chromiumOptions(extraArgs: string[] = []): LaunchOptions {
   return {
-    executablePath: findChromium() ?? installChromium(),
+    executablePath: findOrInstallChromium(),
     // Users' browsers block pop-ups, so the tests' must too.
     ignoreDefaultArgs: ['--disable-popup-blocking'],
     args: [

@@ -1,0 +1,5 @@
+import { findOrInstallChromium } from './chromium';
+import { buildSite } from './site';
+
+findOrInstallChromium();
+void buildSite();
