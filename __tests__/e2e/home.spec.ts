@@ -123,6 +123,6 @@ test('more documents to sign than one page holds are not given as an exact count
 
   await openAs(page, company.email);
 
-  await expect(getLink(page, 'Documents to sign: more than 30')).toBeVisible();
+  await expect(getLink(page, 'Over 30 documents to sign')).toBeVisible();
   await expectFinished(page, 'home-documents');
 });

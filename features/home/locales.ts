@@ -38,7 +38,7 @@ export const useStrings = defineStrings('home', {
       waitingHint: 'With the operator for over an hour',
       documents_one: '{{count, number}} document to sign',
       documents_other: '{{count, number}} documents to sign',
-      moreDocuments: 'Documents to sign: more than {{count, number}}',
+      moreDocuments: 'Over {{count, number}} documents to sign',
       moreDocumentsHint: 'Open the list to see the deadlines',
       documentsHint: 'Next deadline: {{date}}',
       unused_one: '{{count, number}} number unused',
