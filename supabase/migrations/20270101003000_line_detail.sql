@@ -20,24 +20,22 @@ begin
   return line;
 end $$;
 
--- True once a later operation of the same type sets the same services, forwarding conditions or
--- kind of offer.
-create function private.is_superseded(p_operation public.operations) returns boolean
-language sql stable set search_path = '' as $$
-  select exists (
-    select from public.operations later
-    where later.line_id = p_operation.line_id and later.position > p_operation.position
-      and later.type = p_operation.type
-      and later.payload #> '{offer,kind}' is not distinct from p_operation.payload #> '{offer,kind}'
-      and coalesce(later.payload -> 'services', later.payload -> 'forwarding', '{}') ?& array(
-        select jsonb_object_keys(
-          coalesce(p_operation.payload -> 'services', p_operation.payload -> 'forwarding')
-        )
-      )
-  )
-$$;
+-- Leaves out an operation once a later one of the same type sets the same services, forwarding
+-- conditions or kind of offer.
+create view private.latest_operations with (security_invoker = true) as
+select * from public.operations o
+where not exists (
+  select from public.operations later
+  where later.line_id = o.line_id and later.position > o.position and later.type = o.type
+    and later.payload #> '{offer,kind}' is not distinct from o.payload #> '{offer,kind}'
+    and coalesce(later.payload -> 'services', later.payload -> 'forwarding', '{}') ?& array(
+      select jsonb_object_keys(coalesce(o.payload -> 'services', o.payload -> 'forwarding'))
+    )
+  -- Keeps this one index lookup for each row. With stale statistics a join can be quadratic.
+  offset 0
+);
 
-grant execute on function private.is_superseded to authenticated;
+grant select on private.latest_operations to authenticated;
 
 -- What Number detail shows beyond the synced line.
 create function public.line_detail(p_line_id uuid) returns jsonb
@@ -68,9 +66,8 @@ begin
         'id', id, 'type', type, 'state', state, 'error', error, 'before', before, 'after', payload,
         'at', coalesce(settled_at, created_at)
       )
-      from public.operations o
+      from private.latest_operations
       where line_id = line.id and (settled_at is null or settled_at > now() - interval '7 days')
-        and not private.is_superseded(o)
       order by position desc
     )
   );

@@ -47,8 +47,7 @@ begin
       from public.operations where batch_id = batch.id and state in ('pending', 'failed')
     ),
     'retryLineIds', array(
-      select o.line_id from public.operations o
-      where o.batch_id = batch.id and o.state = 'failed' and not private.is_superseded(o)
+      select line_id from private.latest_operations where batch_id = batch.id and state = 'failed'
     )
   );
 end $$;
