@@ -1,11 +1,12 @@
-import { execSync, spawnSync } from 'node:child_process';
-import { existsSync } from 'node:fs';
+import { execSync } from 'node:child_process';
+import { existsSync, readFileSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 
 import { chromium, type LaunchOptions } from '@playwright/test';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 const HEADLESS_SHELL = 'chromium-headless-shell';
+const OS_RELEASE_FILE = '/etc/os-release';
 
 const DISABLED_FEATURES = [
   // Each new browser context would start two renderers for the address bar: a second of CPU time.
@@ -36,16 +37,17 @@ function findChromium(): string | undefined {
   return process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
 }
 
+function isDebian(): boolean {
+  return existsSync(OS_RELEASE_FILE) && /^ID=debian$/m.test(readFileSync(OS_RELEASE_FILE, 'utf8'));
+}
+
 function installChromium(): string | undefined {
   console.log('Installing Chromium…');
-  const download = spawnSync('npx', ['playwright', 'install', '--no-shell', 'chromium'], {
-    stdio: 'inherit',
-    timeout: 180_000,
-  });
-  if (download.status !== 0) {
-    const apt = process.getuid?.() === 0 ? 'apt-get' : 'sudo apt-get';
-    execSync(`${apt} update && ${apt} install -y chromium ${HEADLESS_SHELL}`, { stdio: 'inherit' });
-  }
+  const apt = process.getuid?.() === 0 ? 'apt-get' : 'sudo apt-get';
+  const command = isDebian()
+    ? `${apt} update && ${apt} install -y chromium ${HEADLESS_SHELL}`
+    : 'npx playwright install --no-shell chromium';
+  execSync(command, { stdio: 'inherit' });
   return findChromium();
 }
 
