@@ -1,8 +1,8 @@
 import jsQR from 'jsqr';
 import { PNG } from 'pngjs';
 
-import { createCompany, refeedLine, settlePending } from '@/dev/fixtures/company';
-import { ageCodes, EID, installEsims } from '@/dev/fixtures/esim';
+import { createCompany, settlePending } from '@/dev/fixtures/company';
+import { ageCodes, createVoidedOrder, EID, installEsims } from '@/dev/fixtures/esim';
 import { formatEid } from '@domain/esim';
 import { formatPhone } from '@domain/phone';
 
@@ -119,10 +119,7 @@ test('a voided order offers a new code only once the operator has settled it @ph
 }) => {
   const company = await createCompany();
   const [line] = company.lines;
-  const api = await apiAs(company.email);
-  await api.write('createEsim', { lineId: line.id, eid: EID });
-  await refeedLine(line, { status: 'suspended' });
-  await refeedLine(line, { status: 'active' });
+  await createVoidedOrder(company, line);
 
   await openAs(page, company.email, `/numbers/${line.id}/esim`);
   await expect(shown(page, 'once the operator has closed this order')).toBeVisible();

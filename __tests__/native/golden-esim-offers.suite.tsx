@@ -1,11 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { createCompany, refeedLine, settlePending } from '@/dev/fixtures/company';
-import { EID } from '@/dev/fixtures/esim';
+import { createCompany, settlePending } from '@/dev/fixtures/company';
+import { createVoidedOrder, EID } from '@/dev/fixtures/esim';
 import { createGoldenNumbers, createOffer, withdrawGoldenNumbers } from '@/dev/fixtures/sales';
 import { formatPhone } from '@domain/phone';
 
-import { apiAs } from '../support/api';
 import { expectText, fill, launch, pollNow, press } from '../support/native';
 
 afterAll(withdrawGoldenNumbers);
@@ -41,10 +40,7 @@ test('a line gets a golden number and then an eSIM code', async () => {
 test('a voided eSIM order offers a new code only once the operator has settled it', async () => {
   const company = await createCompany();
   const [line] = company.lines;
-  const api = await apiAs(company.email);
-  await api.write('createEsim', { lineId: line.id, eid: EID });
-  await refeedLine(line, { status: 'suspended' });
-  await refeedLine(line, { status: 'active' });
+  await createVoidedOrder(company, line);
   await launch(`/numbers/${line.id}/esim`, company.email);
   await expectText(/once the operator has closed this order/);
   expect(screen.queryByText('Issue a new code')).toBeNull();

@@ -3,9 +3,9 @@ import { randomUUID } from 'node:crypto';
 import type { SupabaseClient } from '@supabase/supabase-js';
 
 import {
-  type Change,
   type ChangeOutcome,
   changePreviewSchema,
+  type ChangeRequest,
   FREE,
   type Price,
 } from '@domain/change';
@@ -35,7 +35,7 @@ export interface Api {
   line: (line: { id: string }) => Promise<Line | undefined>;
   change: (
     lines: { id: string }[],
-    change: Change,
+    change: ChangeRequest['change'],
     price?: Partial<Price>,
     key?: string,
   ) => Promise<ChangeOutcome>;
@@ -96,7 +96,7 @@ export async function apiAs(email: string): Promise<Api> {
 export async function changeAtShownPrice(
   api: Api,
   lines: { id: string }[],
-  change: Change,
+  change: ChangeRequest['change'],
 ): Promise<ChangeOutcome> {
   const lineIds = lines.map((line) => line.id);
   const preview = await api.invoke('previewChange', { lineIds, change });

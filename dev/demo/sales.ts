@@ -1,7 +1,8 @@
-import { changePreviewSchema, FREE } from '@domain/change';
+import { FREE } from '@domain/change';
 
 import { DEMO_COMPANIES } from './cast';
 import type { DemoPart } from './part';
+import { changeAtShownPrice } from '../backend/api';
 import { operator } from '../backend/operator';
 import { sampleGoldenNumbers, sampleOffers } from '../sample/sales';
 
@@ -14,17 +15,14 @@ export const salesDemo: DemoPart = {
     await operator('feedOffers', { rows: sampleOffers([large.ref, small.ref]) });
 
     const api = await as(large.coordinator);
-    const lineIds = (await api.sync()).lines
+    const lines = (await api.sync()).lines
       .filter((line) => line.status === 'active' && line.tariffId === 'max' && line.label)
-      .slice(0, 12)
-      .map((line) => line.id);
+      .slice(0, 12);
 
-    const request = { lineIds, change: { type: 'offer', offerId: 'loyalty' } };
-    const { price } = changePreviewSchema.parse(await api.invoke('previewChange', request));
-    await api.write('requestChange', { ...request, shownPrice: price });
+    await changeAtShownPrice(api, lines, { type: 'offer', offerId: 'loyalty' });
 
     const number = numbers.find(({ category }) => category === 'silver');
-    const hold = { lineId: lineIds[0], msisdn: number?.msisdn };
+    const hold = { lineId: lines[0]?.id, msisdn: number?.msisdn };
     await api.write('reserveGolden', hold);
     await api.write('confirmGolden', {
       ...hold,
