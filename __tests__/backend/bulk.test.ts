@@ -149,3 +149,19 @@ test('a failed tariff change is not offered for a retry after a change to anothe
   const { retryLineIds } = await api.rpc('batch_progress', { p_batch_id: batchId });
   expect(retryLineIds).toEqual([untouched.id]);
 });
+
+test('a failed change to two blocks is not offered for a retry after each is sent separately', async () => {
+  const company = await createCompany({ lines: 2 });
+  const [bothSent, oneSent] = company.lines;
+  const api = await apiAs(company.email);
+  const twoBlocks = { type: 'block', services: { roaming: true, data: true } };
+  const { batchId } = await api.change(company.lines, twoBlocks);
+  await settlePending(company, 'No answer');
+
+  await api.change(company.lines, NO_ROAMING);
+  await settlePending(company);
+  await api.change([bothSent], { type: 'block', services: { data: true } });
+
+  const { retryLineIds } = await api.rpc('batch_progress', { p_batch_id: batchId });
+  expect(retryLineIds).toEqual([oneSent.id]);
+});

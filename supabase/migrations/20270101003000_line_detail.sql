@@ -20,19 +20,22 @@ begin
   return line;
 end $$;
 
--- Leaves out an operation once a later one of the same type sets the same services, forwarding
--- conditions or kind of offer.
+-- Leaves out an operation once later ones of the same type have set its kind of offer, or each of
+-- its services or forwarding conditions.
+--
+-- The aggregate is one index lookup for each row. With stale statistics a join can be quadratic.
 create view private.latest_operations with (security_invoker = true) as
 select * from public.operations o
-where not exists (
-  select from public.operations later
+where not (
+  select count(*) > 0 and array_agg(later_setting) @> array(
+    select jsonb_object_keys(coalesce(o.payload -> 'services', o.payload -> 'forwarding'))
+  )
+  from public.operations later
+  left join jsonb_object_keys(
+    coalesce(later.payload -> 'services', later.payload -> 'forwarding')
+  ) later_setting on true
   where later.line_id = o.line_id and later.position > o.position and later.type = o.type
     and later.payload #> '{offer,kind}' is not distinct from o.payload #> '{offer,kind}'
-    and coalesce(later.payload -> 'services', later.payload -> 'forwarding', '{}') ?& array(
-      select jsonb_object_keys(coalesce(o.payload -> 'services', o.payload -> 'forwarding'))
-    )
-  -- Keeps this one index lookup for each row. With stale statistics a join can be quadratic.
-  offset 0
 );
 
 grant select on private.latest_operations to authenticated;
