@@ -1,8 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 
-import { sql } from '@/dev/backend/database';
 import { refuseMailTo } from '@/dev/backend/mailbox';
-import { blankPdf, issueDocument, signCodesOf } from '@/dev/fixtures/files';
+import { blankPdf, issueDocument, signCodesOf, withdrawSignCode } from '@/dev/fixtures/files';
 
 import { button, expect, expectFinished, openAs, shown, test } from '../support/browser';
 import { attach } from '../support/choose-files';
@@ -109,11 +108,7 @@ test('a code that is withdrawn after it was requested is reported as not sent @p
   await button(page, 'Send code').click();
   await expect(page.getByLabel('Code from the e-mail')).toBeVisible();
 
-  await sql(
-    `select withdraw_sign_code(coordinator_id, document_id, code_hash)
-     from private.sign_codes where document_id = $1`,
-    [documentId],
-  );
+  await withdrawSignCode(documentId);
   await pollNow(page);
 
   await expect(page.getByRole('dialog').getByRole('alert')).toContainText('could not be sent');

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { cleanupAsync, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import range from 'lodash/range';
 import { Dimensions } from 'react-native';
 
@@ -9,7 +9,7 @@ import { lineBook } from '@/features/lines/sync';
 import { owner$ } from '@/lib/data';
 
 import { device } from '../support/device';
-import { fill, launch, press, setOnline } from '../support/native';
+import { closeApp, fill, launch, press, setOnline } from '../support/native';
 
 const LINES = [{ label: 'Курʼєр' }, { label: 'Їдальня' }, { label: 'Водій', status: 'suspended' }];
 const LABEL = new RegExp(`^(${LINES.map(({ label }) => label).join('|')})$`);
@@ -68,9 +68,7 @@ test('after an offline restart numbers are searched, and catch up on reconnect',
   await launch('/numbers', email);
   await expectLabels(['Курʼєр', 'Їдальня', 'Водій']);
 
-  await cleanupAsync();
-  // Empties every store in memory, as the end of the process would.
-  owner$.set(null);
+  await closeApp();
   device.setOnline(false);
   await launch('/numbers');
   expect(await screen.findByText(/^Offline · last updated/)).toBeOnTheScreen();

@@ -1,11 +1,18 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
 
-import { blankPdf, issueDocument, pngOfSize, signCodesOf } from '@/dev/fixtures/files';
+import { refeedLine } from '@/dev/fixtures/company';
+import {
+  blankPdf,
+  issueDocument,
+  pngOfSize,
+  signCodesOf,
+  withdrawSignCode,
+} from '@/dev/fixtures/files';
 import { formatPhone } from '@domain/phone';
 
 import { managedCompany, sha256, storedBytes } from '../support/managed-company';
-import { fill, launch, press } from '../support/native';
+import { closeApp, expectText, fill, launch, pollNow, press } from '../support/native';
 import {
   askCamera,
   askPhotos,
@@ -84,6 +91,20 @@ test('a document opens in the viewer and is signed with the mailed code', async 
   expect(screen.getByText(sha256(bytes))).toBeOnTheScreen();
 });
 
+test('a signing code that is withdrawn after it was requested is reported as not sent', async () => {
+  const { company, manager } = await managedCompany();
+  const documentId = await issueDocument(manager, company.id);
+  await launch(`/documents/${documentId}`, company.email);
+  await press('Sign');
+  await press('Send code');
+  await expectText('3 attempts left');
+
+  await withdrawSignCode(documentId);
+  await pollNow();
+
+  await expectText(/could not be sent/);
+});
+
 test('a document that awaits signature opens from Home', async () => {
   const { company, manager } = await managedCompany();
   await issueDocument(manager, company.id, { bytes: blankPdf() });
@@ -102,6 +123,43 @@ test('a request to close a line opens from its detail with the line selected', a
 
   expect(await screen.findByRole('radio', { name: 'Close numbers' })).toBeChecked();
   expect(await screen.findByRole('button', { name: /^Numbers: Driver/ })).toBeOnTheScreen();
+});
+
+describe('a request draft that adds a second line', () => {
+  async function saveDraft() {
+    const { company, api } = await managedCompany({ lines: [{ label: 'Gate' }, { label: 'Van' }] });
+    const path = `/requests/new?type=accountAction&kind=closeLine&line=${company.lines[0].id}`;
+    await launch(path, company.email);
+    await press(/^Numbers: Gate/);
+    await press(/^Van/, 'checkbox');
+    await press('Done');
+    await fill('Description', 'Both, please.');
+    return { lines: company.lines, api, path };
+  }
+
+  test('is restored when the form is opened again', async () => {
+    const { path } = await saveDraft();
+
+    await closeApp();
+    await launch(path);
+
+    expect(await screen.findByRole('button', { name: 'Numbers: 2 numbers' })).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('Both, please.')).toBeOnTheScreen();
+  });
+
+  test('is sent without that line once it is closed', async () => {
+    const { lines, api } = await saveDraft();
+
+    await refeedLine(lines[1], { status: 'closed' });
+    await pollNow();
+    await screen.findByRole('button', { name: /^Numbers: Gate/ });
+    await press('Send request');
+    await expectText('Both, please.');
+
+    const [{ id }] = (await api.rpc('list_requests')).rows;
+    const { details } = await api.rpc('get_request', { p_request_id: id });
+    expect(details.lines).toEqual([{ msisdn: lines[0].msisdn, label: 'Gate' }]);
+  });
 });
 
 test('a dispute opens from a charge with its values filled in', async () => {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { operator } from '@/dev/backend/operator';
 import { localClient } from '@/dev/backend/sessions';
@@ -6,7 +6,7 @@ import { catchSignInMail } from '@/dev/backend/sign-in-mail';
 import { createCompany } from '@/dev/fixtures/company';
 import { unusedEmail } from '@/dev/fixtures/people';
 
-import { fill, launch, press } from '../support/native';
+import { closeApp, fill, launch, press } from '../support/native';
 
 test('an unknown e-mail is told how to register', async () => {
   await launch('/');
@@ -36,4 +36,17 @@ test('the mailed link opens the app and signs in on a tap', async () => {
   await launch(`/sign-in/confirm?token_hash=${tokenHash}`);
   await press('Sign in');
   expect(await screen.findByText(name)).toBeOnTheScreen();
+});
+
+test('the mailed link leads to the screen first asked for', async () => {
+  const { email } = await createCompany();
+  await launch('/settings');
+  await fill('Work e-mail', email);
+  const { tokenHash } = await catchSignInMail(email, () => press('Send code'));
+  await closeApp();
+
+  const app = await launch(`/sign-in/confirm?token_hash=${tokenHash}`);
+  await press('Sign in');
+
+  await waitFor(() => expect(app.getPathname()).toBe('/settings'));
 });

@@ -7,6 +7,7 @@ import { signOut } from '@/context/session';
 import { session$ } from '@/context/session/store';
 import { signIn } from '@/dev/backend/sessions';
 import { supabase } from '@/lib/backend/client';
+import { owner$ } from '@/lib/data';
 
 import { device } from './device';
 
@@ -28,6 +29,12 @@ export async function launch(path, email = null) {
   // The app polls on its own, so its updates cannot all be inside act().
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   return app;
+}
+
+/** Unmounts the app and empties its stores, as the end of the process would. Storage is kept. */
+export async function closeApp() {
+  await cleanupAsync();
+  owner$.set(null);
 }
 
 /** Presses the last match, which is the one in an open sheet. */
